@@ -1,0 +1,4 @@
+import { registerApp } from '@/app/register-app';
+import { deviceServices } from '@/lib/services/device-services';
+
+registerApp(deviceServices);
