@@ -1,4 +1,4 @@
-import { copyCanvasKit, runExpo } from './run-expo';
+import { copyPublicFiles, runExpo } from './run-expo';
 
-copyCanvasKit();
+copyPublicFiles();
 runExpo(['export', 'dev/preview', '--platform', 'web']);

@@ -3,8 +3,9 @@ import { copyFileSync } from 'node:fs';
 
 export const PREVIEW_PUBLIC_DIRECTORY = 'dev/preview/public';
 
-/** Puts Skia's WebAssembly build where the preview loads it from. */
-export function copyCanvasKit(): void {
+/** Puts the icon and Skia's WebAssembly build where the preview loads them from. */
+export function copyPublicFiles(): void {
+  copyFileSync('assets/icon.png', `${PREVIEW_PUBLIC_DIRECTORY}/favicon.ico`);
   copyFileSync(
     require.resolve('canvaskit-wasm/bin/full/canvaskit.wasm'),
     `${PREVIEW_PUBLIC_DIRECTORY}/canvaskit.wasm`,

@@ -1,7 +1,7 @@
-import { copyCanvasKit, PREVIEW_PUBLIC_DIRECTORY, runExpo } from './run-expo';
+import { copyPublicFiles, PREVIEW_PUBLIC_DIRECTORY, runExpo } from './run-expo';
 
 const port = process.env.PORT ?? '8081';
 
-copyCanvasKit();
+copyPublicFiles();
 console.log(`Browser preview: http://localhost:${port}/preview.html`);
 runExpo(['start', '--go', '--port', port], { EXPO_PUBLIC_FOLDER: PREVIEW_PUBLIC_DIRECTORY });

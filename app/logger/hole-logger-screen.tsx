@@ -18,9 +18,10 @@ type LoadedLoggerProps = { round: RoundDetail; holeNumber: number; isCorrection:
 /** Creates the store from the first read. The store reads the round again after each of its writes. */
 function LoadedLogger({ round, holeNumber, isCorrection }: LoadedLoggerProps): ReactElement {
   const repository = useRepository();
-  const { showSaveError } = useOverlays();
+  const { showSaveError, hideToast } = useOverlays();
   const [store] = useState(
-    () => new LoggerStore({ repository, round, holeNumber, onWriteError: showSaveError }),
+    () =>
+      new LoggerStore({ repository, round, holeNumber, onWriteError: showSaveError, onAllSaved: hideToast }),
   );
   return <HoleLogger store={store} isCorrection={isCorrection} />;
 }

@@ -16,6 +16,8 @@ type LoggerStoreOptions = {
   round: RoundDetail;
   holeNumber: number;
   onWriteError: (error: unknown, retry: () => unknown) => void;
+  /** Called after a successful write that leaves no failed one. */
+  onAllSaved: () => void;
 };
 
 function getArrivalState(
@@ -98,7 +100,7 @@ export class LoggerStore {
   }
 
   private async writeHole(draft: HoleDraft): Promise<void> {
-    const { repository, onWriteError } = this.options;
+    const { repository, onWriteError, onAllSaved } = this.options;
     const { holeNumber } = draft;
     const roundId = this.state.round.id;
     const pendingHole = { draft, hasFailed: false };
@@ -112,6 +114,7 @@ export class LoggerStore {
       this.setState(
         isSuperseded() ? { round } : { round, unsavedHoles: this.replaceUnsavedHole(holeNumber, null) },
       );
+      if (getFailedHoles(this.state).length === 0) onAllSaved();
     } catch (error) {
       if (isSuperseded()) return;
       this.setState({ unsavedHoles: this.replaceUnsavedHole(holeNumber, { draft, hasFailed: true }) });

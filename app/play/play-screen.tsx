@@ -1,3 +1,4 @@
+import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
@@ -47,6 +48,7 @@ function FirstUse(): ReactElement {
 }
 
 function Home({ roundInProgress, recentRounds, focus }: PlayHome): ReactElement {
+  const navigation = useNavigation();
   const lastRound = recentRounds.at(-1);
   return (
     <ScrollBody>
@@ -65,7 +67,10 @@ function Home({ roundInProgress, recentRounds, focus }: PlayHome): ReactElement 
       )}
       {lastRound ? (
         <Section title="Last round">
-          <RoundRow round={lastRound} />
+          <RoundRow
+            round={lastRound}
+            onPress={() => navigation.navigate('RoundDetail', { roundId: lastRound.id })}
+          />
         </Section>
       ) : (
         <Illustration />

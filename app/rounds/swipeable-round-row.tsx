@@ -1,3 +1,4 @@
+import { useNavigation } from '@react-navigation/native';
 import { useLayoutEffect, useRef, type ReactElement } from 'react';
 import { View } from 'react-native';
 import ReanimatedSwipeable, { type SwipeableMethods } from 'react-native-gesture-handler/ReanimatedSwipeable';
@@ -14,9 +15,18 @@ type SwipeableRoundRowProps = { round: Round; onDelete: (round: Round) => void }
 export function SwipeableRoundRow({ round, onDelete }: SwipeableRoundRowProps): ReactElement {
   const styles = useStyles();
   const swipeable = useRef<SwipeableMethods>(null);
+  const isSwiped = useRef(false);
+  const navigation = useNavigation();
 
   // FlashList recycles this component for other rounds, which must not inherit an open action.
-  useLayoutEffect(() => swipeable.current?.reset(), [round.id]);
+  useLayoutEffect(() => {
+    if (isSwiped.current) swipeable.current?.reset();
+    isSwiped.current = false;
+  }, [round.id]);
+
+  function openRound(): void {
+    if (!isSwiped.current) navigation.navigate('RoundDetail', { roundId: round.id });
+  }
 
   function requestDelete(): void {
     swipeable.current?.close();
@@ -27,6 +37,8 @@ export function SwipeableRoundRow({ round, onDelete }: SwipeableRoundRowProps): 
     <ReanimatedSwipeable
       ref={swipeable}
       overshootRight={false}
+      onSwipeableOpenStartDrag={() => (isSwiped.current = true)}
+      onSwipeableClose={() => (isSwiped.current = false)}
       renderRightActions={() => (
         // Screen readers use the row's own delete action instead.
         <HapticPressable aria-hidden tabIndex={-1} onPress={requestDelete} style={styles.deleteButton}>
@@ -38,7 +50,7 @@ export function SwipeableRoundRow({ round, onDelete }: SwipeableRoundRowProps): 
     >
       <View style={styles.cover}>
         <View style={styles.row}>
-          <RoundRow round={round} onDelete={requestDelete} />
+          <RoundRow round={round} onPress={openRound} onDelete={requestDelete} />
         </View>
       </View>
     </ReanimatedSwipeable>

@@ -1,4 +1,5 @@
 import type { ReactElement } from 'react';
+import { StyleSheet } from 'react-native';
 import { Line, Scatter } from 'victory-native';
 
 import { AppText } from '@/components/app-text';
@@ -8,6 +9,7 @@ import { GapSentence, type GapWording } from '@/components/insights/gap-sentence
 import { InsufficientDataCard } from '@/components/insights/insufficient-data';
 import { Section } from '@/components/layout/section';
 import { useTheme } from '@/components/theme';
+import { SPACING } from '@/constants/layout';
 import { formatCount, formatNumber } from '@/lib/format/numbers';
 import { formatShortfall } from '@/lib/format/shortfall';
 import { MIN_CORRELATION_ROUND_COUNT, type RoutineCorrelation } from '@/lib/stats/routine-correlation';
@@ -82,10 +84,15 @@ export function CorrelationCard({ trends }: { trends: Trends }): ReactElement {
         <AppText variant="heading">No clear link yet.</AppText>
       )}
       <CorrelationChart trends={trends} correlation={correlation} />
+      <AppText variant="axis" align="center" style={styles.axisTitle}>
+        Routine completed
+      </AppText>
       <AppText variant="small">
-        Score to par against routine completed. r = {formatNumber(correlation.pearsonR, 2)} over{' '}
+        Each dot is a round’s score to par. r = {formatNumber(correlation.pearsonR, 2)} over{' '}
         {formatCount(correlation.roundCount, 'full round')}.
       </AppText>
     </Section>
   );
 }
+
+const styles = StyleSheet.create({ axisTitle: { marginTop: -SPACING.sm, marginRight: SPACING.xxxl } });

@@ -29,7 +29,7 @@ export const TO_PAR_SCALE: ValueScale = {
 
 const PERCENT_SERIES = {
   formatValue: formatPercent,
-  changeFormat: { fractionDigits: 0, suffix: ' pts' },
+  changeFormat: { fractionDigits: 0, suffix: ' pt' },
   scale: PERCENT_SCALE,
   roundNoun: 'round(s)',
 };

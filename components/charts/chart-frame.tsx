@@ -65,7 +65,12 @@ export function ChartFrame(props: ChartFrameProps): ReactElement {
   const isLeft = yLabels.side === 'left';
 
   return (
-    <View accessible role="img" {...accessibility} style={{ height: height + X_AXIS_HEIGHT }}>
+    <View
+      accessible
+      role="img"
+      {...accessibility}
+      style={{ height: height + X_AXIS_HEIGHT, marginTop: SPACING.xs }}
+    >
       {yAxis.ticks.map(({ value, label }) => (
         <View key={value} style={[styles.gridRow, isLeft && styles.reversed, { top: plot.getY(value) }]}>
           <View style={styles.gridLine} />

@@ -33,7 +33,7 @@ export function SwitchRow({ label, isOn, onToggle, style, children }: SwitchRowP
     >
       {children}
       <View style={[styles.track, isOn && styles.activeTrack]}>
-        <Animated.View style={[styles.thumb, thumbStyle]} />
+        <Animated.View style={[styles.thumb, isOn && styles.activeThumb, thumbStyle]} />
       </View>
     </HapticPressable>
   );
@@ -58,6 +58,7 @@ const useStyles = createThemedStyles((colors) => ({
     width: THUMB_SIZE,
     height: THUMB_SIZE,
     borderRadius: RADIUS.full,
-    backgroundColor: colors.surface,
+    backgroundColor: colors.onDeepSurface,
   },
+  activeThumb: { backgroundColor: colors.onPrimary },
 }));

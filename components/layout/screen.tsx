@@ -6,6 +6,8 @@ import { createThemedStyles, useTheme } from '@/components/theme';
 import type { ColorToken } from '@/constants/colors';
 import { PAGE_MARGIN, SPACING } from '@/constants/layout';
 
+import { useScrollRule } from './use-scroll-rule';
+
 export function Screen({
   color = 'background',
   children,
@@ -19,6 +21,7 @@ export function ScrollBody({ contentContainerStyle, ...scrollViewProps }: Scroll
   return (
     <ScrollView
       keyboardShouldPersistTaps="handled"
+      {...useScrollRule()}
       {...scrollViewProps}
       contentContainerStyle={[useStyles().content, contentContainerStyle]}
     />

@@ -46,7 +46,7 @@ const useStyles = createThemedStyles((colors) => ({
     overflow: 'hidden',
     borderTopLeftRadius: RADIUS.sheet,
     borderTopRightRadius: RADIUS.sheet,
-    backgroundColor: colors.background,
+    backgroundColor: colors.surface,
   },
   content: { gap: SPACING.sm + 2, paddingHorizontal: PAGE_MARGIN, paddingTop: SPACING.xxl },
 }));

@@ -1,4 +1,3 @@
-import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
@@ -18,13 +17,12 @@ const DELETE_ACTIONS = [{ name: 'delete', label: 'Delete round' }];
 
 type RoundRowProps = {
   round: Round;
+  onPress: () => void;
   /** Offered to screen readers as an action. */
   onDelete?: () => void;
 };
 
-/** A round in two lines, which opens Round detail. */
-export function RoundRow({ round, onDelete }: RoundRowProps): ReactElement {
-  const navigation = useNavigation();
+export function RoundRow({ round, onPress, onDelete }: RoundRowProps): ReactElement {
   const { score, toPar, mentalScore, loggedHoleCount } = computeTotals(round.entries);
   const status = !isCompleted(round) && 'In progress';
   const details = joinDetails(
@@ -38,7 +36,7 @@ export function RoundRow({ round, onDelete }: RoundRowProps): ReactElement {
       aria-label={joinDetails(round.courseName, status, details, result)}
       accessibilityActions={onDelete && DELETE_ACTIONS}
       onAccessibilityAction={onDelete}
-      onPress={() => navigation.navigate('RoundDetail', { roundId: round.id })}
+      onPress={onPress}
       style={styles.row}
     >
       <Fill style={styles.text}>

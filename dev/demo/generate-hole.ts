@@ -45,8 +45,8 @@ export function generateHole(
   const form =
     golfer.skill +
     golfer.commitmentEffect * (commitment === 5 ? 0.55 : -0.45) +
-    (routineDone ? 0.03 : -0.08) -
-    (isRattled ? 0.1 : 0);
+    (routineDone ? 0.05 : -0.13) -
+    (isRattled ? 0.16 : 0);
 
   const isFairwayHit = random() < 0.5 + (routineDone ? 0.05 : -0.13);
   const isGreenHit = random() < 0.36 + form;

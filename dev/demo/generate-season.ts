@@ -34,7 +34,7 @@ function getCourse(courses: Course[], roundIndex: number): Course {
 
 /** Generates the same history for the same options, with nines, 10th-tee starts and a walk-off every 24 rounds. */
 export function generateSeason(options: SeasonOptions): History {
-  const { roundCount, today, seed = 1, courses = DEMO_COURSES, inProgressHoleCount } = options;
+  const { roundCount, today, seed = 41, courses = DEMO_COURSES, inProgressHoleCount } = options;
   const golfer = { skill: 0, commitmentEffect: 0.24, ...options.golfer };
   const random = randomLcg(seed);
   const dayInterval = roundCount > 100 ? 3 : 8;

@@ -3,7 +3,7 @@ import { catalogCourseSchema } from '@/lib/golf/catalog-course';
 import type { CatalogRepository } from './repository';
 
 /** Small enough that a tap or a read waits for a few frames at most. */
-const BATCH_SIZE = 150;
+const BATCH_SIZE = 250;
 
 /** `loadRecords` is a function so that the records are evaluated only when `version` is not stored. */
 export type CatalogSource = { version: string; loadRecords: () => Promise<unknown[]> };

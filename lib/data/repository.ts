@@ -13,8 +13,9 @@ export interface CourseRepository {
   /** Returns the most recently played courses first, then the unplayed ones by name. */
   listCourses(): Promise<StoredCourseListing[]>;
   /**
-   * Orders each list: names that start with `query`, other name matches (at a word start first), then
-   * city matches. `catalog` omits copied courses and has at most MAX_CATALOG_RESULT_COUNT elements.
+   * Orders each list: names that start with `query`, names with a word that starts with its first term,
+   * other name matches, then city matches; within each, featured courses first and then by name.
+   * `catalog` omits copied courses and has at most MAX_CATALOG_RESULT_COUNT elements.
    */
   searchCourses(query: string): Promise<CourseSearchResult>;
   /** Returns the stored course, or an unstored copy when `courseId` names a catalog course. */

@@ -1,14 +1,15 @@
 import moment from 'moment';
 
-// A calendar date is `YYYY-MM-DD` in the golfer's time zone. It is never converted through UTC.
+// A calendar date is `YYYY-MM-DD` in the golfer's time zone. It is never shifted to another zone.
 const CALENDAR_DATE_FORMAT = 'YYYY-MM-DD';
 
-const parseDate = (date: string): moment.Moment => moment(date, CALENDAR_DATE_FORMAT);
+/** UTC mode gives every day 24 hours. The result is only formatted or compared, never used as an instant. */
+const parseDate = (date: string): moment.Moment => moment.utc(date, CALENDAR_DATE_FORMAT);
 
 export const getCalendarDate = (instant: Date): string => moment(instant).format(CALENDAR_DATE_FORMAT);
 
 /** Returns noon, which exists on every day; midnight is skipped by some daylight-saving changes. */
-export const getLocalNoon = (date: string): Date => parseDate(date).hour(12).toDate();
+export const getLocalNoon = (date: string): Date => moment(date, CALENDAR_DATE_FORMAT).hour(12).toDate();
 
 export const formatMonth = (date: string): string => parseDate(date).format('MMMM YYYY');
 

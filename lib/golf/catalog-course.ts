@@ -18,6 +18,8 @@ export const catalogCourseSchema = z
     name: nameSchema,
     city: nameSchema,
     region: nameSchema,
+    /** Set by the catalog build. A featured course precedes equally good matches in search. */
+    isFeatured: z.boolean().optional(),
     pars: parsSchema,
     handicapIndexes: z.array(holeNumberSchema).nullable(),
     teeBoxes: z.array(z.object({ name: z.enum(CATALOG_TEE_NAMES), yardages: z.array(yardageSchema) })),

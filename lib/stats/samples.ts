@@ -1,4 +1,4 @@
-import { getToPar, type HoleEntry } from '@/lib/golf/hole';
+import type { HoleEntry } from '@/lib/golf/hole';
 import { areConsecutive } from '@/lib/golf/play-order';
 
 /** The fewest holes from which a rate or a group mean is reported. */
@@ -25,7 +25,7 @@ export function computeRate<T>(items: T[], isCounted: (item: T) => boolean): Rat
 
 export function sumToPar(holes: HoleEntry[]): number {
   let total = 0;
-  for (const hole of holes) total += getToPar(hole);
+  for (const hole of holes) total += hole.score - hole.par;
   return total;
 }
 

@@ -1,6 +1,7 @@
 import { readFileSync, writeFileSync } from 'node:fs';
 import path from 'node:path';
 
+import { sort } from 'd3-array';
 import { z } from 'zod';
 
 import { catalogCourseSchema, type CatalogCourse } from '@/lib/golf/catalog-course';
@@ -26,7 +27,7 @@ function readFeaturedCourses(filePath: string): CatalogCourse[] {
     if (records.findIndex(({ catalogId }) => catalogId === record.catalogId) < index) {
       throw new Error(`${prefix} repeats catalogId ${result.data.catalogId}`);
     }
-    return result.data;
+    return { ...result.data, isFeatured: true };
   });
 }
 
@@ -34,7 +35,8 @@ function readFeaturedCourses(filePath: string): CatalogCourse[] {
 export function writeCatalog(paths: CatalogPaths, releases: Release[]): CatalogReport {
   const featured = readFeaturedCourses(paths.featuredPath);
   const { courses, rejections } = importCourses(readReleases(releases, paths.releaseDirectory), featured);
-  const catalogJson = JSON.stringify([...featured, ...courses]);
+  // In id order the app's inserts append to the primary-key index instead of rewriting all of its pages.
+  const catalogJson = JSON.stringify(sort([...featured, ...courses], (course) => course.catalogId));
   writeFileSync(path.join(paths.outputDirectory, 'catalog.json'), catalogJson);
   writeFileSync(
     path.join(paths.outputDirectory, 'catalog-version.json'),

@@ -14,6 +14,7 @@ function createCatalogRow(course: CatalogCourse): unknown[] {
     pars.length,
     createSearchKey(name),
     createSearchKey(city),
+    course.isFeatured ? 1 : 0,
     course,
   ];
 }
@@ -35,8 +36,9 @@ export function createCatalogRepository({ database, runRead, runWrite }: SqlConn
     addCatalogCourses: (courses) =>
       runWrite(() =>
         database.runAsync(
-          `INSERT INTO catalog_courses (course_id, name, city, hole_count, name_key, city_key, record)
-           SELECT value ->> 0, value ->> 1, value ->> 2, value ->> 3, value ->> 4, value ->> 5, value ->> 6
+          `INSERT INTO catalog_courses (id, name, city, hole_count, name_key, city_key, is_featured, record)
+           SELECT value ->> 0, value ->> 1, value ->> 2, value ->> 3, value ->> 4, value ->> 5, value ->> 6,
+             value ->> 7
            FROM json_each(?)`,
           [JSON.stringify(courses.map(createCatalogRow))],
         ),

@@ -29,7 +29,7 @@ export async function selectCourse(connection: SqlConnection, courseId: string):
   if (storedCourse) return storedCourse;
   const catalogCourse = await selectJson<CatalogCourse>(
     connection.database,
-    'SELECT record AS json FROM catalog_courses WHERE course_id = ?',
+    'SELECT record AS json FROM catalog_courses WHERE id = ?',
     [courseId],
   );
   return catalogCourse && copyCatalogCourse(catalogCourse, connection.getTimestamp());

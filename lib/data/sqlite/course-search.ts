@@ -4,16 +4,28 @@ import { MAX_CATALOG_RESULT_COUNT, parseSearchQuery, type SearchQuery } from '@/
 import { selectJsonArray, type SqlDatabase } from './database';
 
 const NO_LIMIT = -1;
-const STORED_COURSES = 'courses';
-const UNCOPIED_CATALOG_COURSES = `(
-  SELECT course_id AS id, * FROM catalog_courses WHERE course_id NOT IN (SELECT id FROM courses))`;
+
+/** All but `limit` are SQL fragments. */
+type SearchSource = { table: string; condition: string; isFeatured: string; limit: number };
+
+const STORED_COURSES: SearchSource = {
+  table: 'courses',
+  condition: 'true',
+  isFeatured: 'false',
+  limit: NO_LIMIT,
+};
+const UNCOPIED_CATALOG_COURSES: SearchSource = {
+  table: 'catalog_courses',
+  condition: 'id NOT IN (SELECT id FROM courses)',
+  isFeatured: 'is_featured',
+  limit: MAX_CATALOG_RESULT_COUNT,
+};
 
 /** Binds the whole query as ?1, the limit as ?2 and the terms from ?3. instr has no wildcard characters. */
 function selectMatches(
   database: SqlDatabase,
-  table: typeof STORED_COURSES | typeof UNCOPIED_CATALOG_COURSES,
+  { table, condition, isFeatured, limit }: SearchSource,
   { terms, isLiteral }: SearchQuery,
-  limit: number,
 ): Promise<CourseListing[]> {
   const [name, city] = isLiteral ? ['name', 'city'] : ['name_key', 'city_key'];
   const requireEveryTerm = (createCondition: (parameter: string) => string): string =>
@@ -22,16 +34,16 @@ function selectMatches(
   return selectJsonArray(
     database,
     `SELECT json_group_array(json_object('id', id, 'name', name, 'city', city, 'holeCount', hole_count)
-                             ORDER BY rank, name_key, id) AS json
+                             ORDER BY rank, featured DESC, name_key, id) AS json
      FROM (
-       SELECT id, name, city, hole_count, name_key,
-         CASE WHEN instr(${name}, ?1) = 1 THEN 0
-              WHEN ${requireEveryTerm((term) => `instr(' ' || ${name}, ' ' || ${term})`)} THEN 1
-              WHEN ${requireEveryTerm((term) => `instr(${name}, ${term})`)} THEN 2
-              ELSE 3 END AS rank
+       SELECT id, name, city, hole_count, name_key, ${isFeatured} AS featured,
+         CASE WHEN NOT (${requireEveryTerm((term) => `instr(${name}, ${term})`)}) THEN 3
+              WHEN instr(${name}, ?1) = 1 THEN 0
+              WHEN instr(${name}, ' ' || ?3) OR instr(${name}, ?3) = 1 THEN 1
+              ELSE 2 END AS rank
        FROM ${table}
-       WHERE ${requireEveryTerm((term) => `instr(${name}, ${term}) OR instr(${city}, ${term})`)}
-       ORDER BY rank, name_key, id LIMIT ?2)`,
+       WHERE ${requireEveryTerm((term) => `instr(${name}, ${term}) OR instr(${city}, ${term})`)} AND ${condition}
+       ORDER BY rank, featured DESC, name_key, id LIMIT ?2)`,
     [terms.join(' '), limit, ...terms],
   );
 }
@@ -39,7 +51,7 @@ function selectMatches(
 export async function searchCourses(database: SqlDatabase, queryText: string): Promise<CourseSearchResult> {
   const query = parseSearchQuery(queryText);
   return {
-    stored: await selectMatches(database, STORED_COURSES, query, NO_LIMIT),
-    catalog: await selectMatches(database, UNCOPIED_CATALOG_COURSES, query, MAX_CATALOG_RESULT_COUNT),
+    stored: await selectMatches(database, STORED_COURSES, query),
+    catalog: await selectMatches(database, UNCOPIED_CATALOG_COURSES, query),
   };
 }

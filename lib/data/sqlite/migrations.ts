@@ -86,12 +86,13 @@ CREATE TABLE settings (
 ) STRICT;
 
 CREATE TABLE catalog_courses (
-  course_id TEXT PRIMARY KEY,
+  id TEXT PRIMARY KEY,
   name TEXT NOT NULL,
   city TEXT NOT NULL,
   hole_count INTEGER NOT NULL CHECK (hole_count IN (9, 18)),
   name_key TEXT NOT NULL,
   city_key TEXT NOT NULL,
+  is_featured INTEGER NOT NULL CHECK (is_featured IN (0, 1)),
   record TEXT NOT NULL
 ) STRICT;
 

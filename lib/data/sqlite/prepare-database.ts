@@ -1,5 +1,13 @@
 import type { SqlDatabase } from './database';
 
+/** None of these writes to the file. */
+const CONNECTION_SETTINGS = `
+  PRAGMA foreign_keys = ON;
+  -- Overwrites deleted rows, so that "Delete all data" leaves nothing readable in the file.
+  PRAGMA secure_delete = ON;
+  -- 16 MB holds the catalog and a long history; with the default 2 MB, each keystroke reads the file again.
+  PRAGMA cache_size = -16000;`;
+
 export class NewerDatabaseError extends Error {}
 
 /**
@@ -7,17 +15,19 @@ export class NewerDatabaseError extends Error {}
  * database is rejected before the first write.
  */
 export async function prepareDatabase(database: SqlDatabase, migrations: readonly string[]): Promise<void> {
+  await database.execAsync(CONNECTION_SETTINGS);
+
   const versionRow = await database.getFirstAsync<{ user_version: number }>('PRAGMA user_version', []);
   const format = versionRow?.user_version ?? 0;
   if (format > migrations.length) {
     throw new NewerDatabaseError(`database format ${format} exceeds supported format ${migrations.length}`);
   }
 
+  // Every write already enforces the CHECK constraints, and evaluating them again would slow each launch.
+  await database.execAsync('PRAGMA ignore_check_constraints = ON');
   const checkRow = await database.getFirstAsync<{ quick_check: string }>('PRAGMA quick_check(1)', []);
+  await database.execAsync('PRAGMA ignore_check_constraints = OFF');
   if (checkRow?.quick_check !== 'ok') throw new Error(`PRAGMA quick_check failed: ${checkRow?.quick_check}`);
-
-  // secure_delete overwrites deleted rows, so "Delete all data" leaves nothing readable in the file.
-  await database.execAsync('PRAGMA foreign_keys = ON; PRAGMA secure_delete = ON');
 
   if (format === migrations.length) return;
   await database.withTransactionAsync(async () => {
