@@ -26,8 +26,8 @@ export function AppText({
 }: AppTextProps): ReactElement {
   const { colors, textScale } = useTheme();
   const { maxScale: variantMaxScale, ...font } = TYPOGRAPHY[variant];
-  const scaleLimit = maxScale ?? variantMaxScale;
-  const scale = Math.min(textScale, scaleLimit);
+  // The system text size is applied here, because Android's maxFontSizeMultiplier does not limit lineHeight.
+  const scale = Math.min(textScale, maxScale ?? variantMaxScale);
   const textStyle = {
     ...font,
     fontSize: font.fontSize * scale,
@@ -35,7 +35,7 @@ export function AppText({
     color: colors[color],
     textAlign: align,
   };
-  return <Text maxFontSizeMultiplier={scaleLimit} style={[textStyle, style]} {...textProps} />;
+  return <Text allowFontScaling={false} style={[textStyle, style]} {...textProps} />;
 }
 
 /** Recolors part of an AppText. */

@@ -8,7 +8,6 @@ import Circle from 'lucide-react-native/icons/circle';
 import CircleAlert from 'lucide-react-native/icons/circle-alert';
 import CircleCheck from 'lucide-react-native/icons/circle-check';
 import EllipsisVertical from 'lucide-react-native/icons/ellipsis-vertical';
-import Eraser from 'lucide-react-native/icons/eraser';
 import FlagTriangleRight from 'lucide-react-native/icons/flag-triangle-right';
 import Info from 'lucide-react-native/icons/info';
 import Lock from 'lucide-react-native/icons/lock';
@@ -35,7 +34,6 @@ const ICONS = {
   calendar: Calendar,
   check: Check,
   checked: CircleCheck,
-  clear: Eraser,
   close: X,
   delete: Trash,
   edit: Pencil,

@@ -14,11 +14,10 @@ export { useTheme };
 
 export function ThemeProvider({ children }: PropsWithChildren): ReactElement {
   const scheme = useColorScheme() === 'dark' ? 'dark' : 'light';
-  const { textScale } = useServices();
-  const isLargeText = useWindowDimensions().fontScale * textScale >= LARGE_TEXT_SCALE;
+  const textScale = useWindowDimensions().fontScale * useServices().textScale;
   const theme = useMemo<Theme>(
-    () => ({ scheme, colors: PALETTES[scheme], textScale, isLargeText }),
-    [scheme, textScale, isLargeText],
+    () => ({ scheme, colors: PALETTES[scheme], textScale, isLargeText: textScale >= LARGE_TEXT_SCALE }),
+    [scheme, textScale],
   );
   return <ThemeContext value={theme}>{children}</ThemeContext>;
 }

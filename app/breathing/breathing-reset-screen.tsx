@@ -10,6 +10,7 @@ import { Button } from '@/components/controls/button';
 import { Icon } from '@/components/icon';
 import { ProgressDashes } from '@/components/layout/progress-dashes';
 import { Footer, Screen, ScrollBody } from '@/components/layout/screen';
+import { useGoBack } from '@/components/layout/use-go-back';
 import { SPACING } from '@/constants/layout';
 import { useHaptics, useServices } from '@/lib/services/contexts';
 
@@ -29,9 +30,10 @@ const COMPLETE_PROMPT = 'Leave it here.\nWalk to the next shot fresh.';
 // A fade is not movement, so it stays on with Reduce Motion.
 const FADE_IN = FadeIn.duration(500).reduceMotion(ReduceMotion.Never);
 
-export function BreathingResetScreen({ navigation, route }: ScreenProps<'BreathingReset'>): ReactElement {
+export function BreathingResetScreen({ route }: ScreenProps<'BreathingReset'>): ReactElement {
   const { KeepAwake } = useServices();
   const triggerHaptic = useHaptics();
+  const goBack = useGoBack();
   const frame = useSafeAreaFrame();
   const { elapsedMs, animatedElapsedMs } = useBreathingClock();
   const step = getBreathingStep(elapsedMs);
@@ -80,7 +82,13 @@ export function BreathingResetScreen({ navigation, route }: ScreenProps<'Breathi
           </AppText>
         </View>
         <Animated.View key={prompt} entering={FADE_IN}>
-          <AppText variant="label" color="onDeepSurfaceSecondary" align="center" style={styles.prompt}>
+          <AppText
+            variant="label"
+            color="onDeepSurfaceSecondary"
+            align="center"
+            maxScale={1.35}
+            style={styles.prompt}
+          >
             {prompt}
           </AppText>
         </Animated.View>
@@ -89,7 +97,7 @@ export function BreathingResetScreen({ navigation, route }: ScreenProps<'Breathi
         <Button
           label={step ? 'Skip' : 'Done'}
           variant={step ? 'inverseOutlined' : 'inverse'}
-          onPress={() => navigation.isFocused() && navigation.goBack()}
+          onPress={goBack}
         />
       </Footer>
     </Screen>

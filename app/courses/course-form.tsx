@@ -11,6 +11,7 @@ import { Button } from '@/components/controls/button';
 import { FieldError } from '@/components/controls/field';
 import { Columns } from '@/components/layout/row';
 import { Footer } from '@/components/layout/screen';
+import { useScrollDivider } from '@/components/layout/use-scroll-divider';
 import { useLeaveConfirmation } from '@/components/overlays/use-leave-confirmation';
 import { useWrite } from '@/components/overlays/use-write';
 import { PAGE_MARGIN, SPACING } from '@/constants/layout';
@@ -41,6 +42,7 @@ export function CourseForm({ existing, initialName }: CourseFormProps): ReactEle
   const repository = useRepository();
   const { createId, getNow } = useServices();
   const runWrite = useWrite();
+  const scrollDivider = useScrollDivider();
   const [teeBoxIndex, setTeeBoxIndex] = useState(0);
   const [defaultValues] = useState(() =>
     existing ? convertCourseToValues(existing.course) : createNewCourseValues(initialName, createId()),
@@ -87,6 +89,7 @@ export function CourseForm({ existing, initialName }: CourseFormProps): ReactEle
   return (
     <>
       <KeyboardAwareScrollView
+        {...scrollDivider}
         bottomOffset={KEYBOARD_CLEARANCE}
         keyboardShouldPersistTaps="handled"
         keyboardDismissMode="on-drag"

@@ -91,7 +91,9 @@ export function CourseSearchScreen({ navigation, route }: ScreenProps<'CourseSea
         {list ? (
           <CourseResults
             list={list}
-            emptyState={isCatalogPending ? null : <SearchHint query={list.query} />}
+            emptyState={
+              isCatalogPending || catalogStatus === 'failed' ? null : <SearchHint query={list.query} />
+            }
           />
         ) : (
           <LoadingState />

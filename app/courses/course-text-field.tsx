@@ -9,16 +9,24 @@ import type { CourseFormControl } from './course-form-control';
 type CourseTextFieldProps = {
   control: CourseFormControl;
   name: 'name' | 'city' | `teeBoxes.${number}.name`;
+  /** Is validated again whenever this field is. */
+  dependentField?: 'teeBoxes';
   label: string;
   placeholder?: string;
   trailing?: ReactNode;
 };
 
-export function CourseTextField({ control, name, label, ...fieldProps }: CourseTextFieldProps): ReactElement {
+export function CourseTextField({
+  control,
+  name,
+  dependentField,
+  label,
+  ...fieldProps
+}: CourseTextFieldProps): ReactElement {
   const {
     field: { ref, value, onChange, onBlur },
     fieldState,
-  } = useController({ control, name });
+  } = useController({ control, name, rules: { deps: dependentField } });
   return (
     <Field label={label} error={fieldState.error?.message}>
       <TextField

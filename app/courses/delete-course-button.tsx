@@ -24,21 +24,21 @@ export function DeleteCourseButton({
       onDeleted();
     });
 
-  const refusal = (
+  const errorSheet = (
     <ActionSheet
       title="This course has rounds"
       message={`${course.name} can’t be deleted while it has ${formatCount(usage.roundCount, 'round')}. Delete its rounds first.`}
       cancelLabel="OK"
     />
   );
-  const loss =
+  const deletionMessage =
     course.source === 'catalog'
       ? `This removes your changes to ${course.name}. The catalog’s card stays in search.`
       : `This removes ${course.name} and its tees for good.`;
-  const confirmation = (
+  const confirmationSheet = (
     <ActionSheet
       title="Delete this course?"
-      message={loss}
+      message={deletionMessage}
       actions={[{ label: 'Delete', variant: 'destructive', onPress: deleteCourse }]}
     />
   );
@@ -47,7 +47,7 @@ export function DeleteCourseButton({
     <Button
       label="Delete course"
       variant="destructiveOutlined"
-      onPress={() => showSheet(usage.roundCount > 0 ? refusal : confirmation)}
+      onPress={() => showSheet(usage.roundCount > 0 ? errorSheet : confirmationSheet)}
     />
   );
 }

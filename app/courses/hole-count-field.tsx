@@ -13,16 +13,16 @@ type HoleCountFieldProps = { control: CourseFormControl; isBackNinePlayed: boole
 
 export function HoleCountField({ control, isBackNinePlayed }: HoleCountFieldProps): ReactElement {
   const { field } = useController({ control, name: 'holeCount' });
-  const [isRefused, setIsRefused] = useState(false);
+  const [hasError, setHasError] = useState(false);
 
   function selectHoleCount(holeCount: HoleCount): void {
     const removesPlayedNine = holeCount === 9 && isBackNinePlayed;
-    setIsRefused(removesPlayedNine);
+    setHasError(removesPlayedNine);
     if (!removesPlayedNine) field.onChange(holeCount);
   }
 
   return (
-    <Field label="Holes" error={isRefused ? 'A round uses the back nine' : undefined}>
+    <Field label="Holes" error={hasError ? 'A round uses the back nine' : undefined}>
       <SegmentedControl label="Holes" options={OPTIONS} value={field.value} onSelect={selectHoleCount} />
     </Field>
   );

@@ -8,6 +8,7 @@ import { FieldError } from '@/components/controls/field';
 import { createNumberOptions, SegmentedControl } from '@/components/controls/segmented-control';
 import { TextField } from '@/components/controls/text-field';
 import { Fill, Row } from '@/components/layout/row';
+import { useTheme } from '@/components/theme';
 import { SPACING } from '@/constants/layout';
 import { joinDetails } from '@/lib/format/labels';
 import { formatYardage } from '@/lib/format/numbers';
@@ -48,6 +49,7 @@ function HoleRow({ control, teeBoxIndex, holeIndex }: HoleTableProps & { holeInd
     field: { ref, value, onChange, onBlur },
     fieldState: { error },
   } = useController({ control, name: `teeBoxes.${teeBoxIndex}.yardages.${holeIndex}` });
+  const { isLargeText } = useTheme();
   const holeName = `Hole ${holeIndex + 1}`;
   return (
     <View style={styles.row}>
@@ -67,7 +69,7 @@ function HoleRow({ control, teeBoxIndex, holeIndex }: HoleTableProps & { holeInd
           <TextField
             ref={ref}
             label={`${holeName} yards`}
-            placeholder="Optional"
+            placeholder={isLargeText ? undefined : 'Optional'}
             inputMode="numeric"
             value={value}
             onChangeText={onChange}

@@ -36,11 +36,11 @@ export function TeeBoxFields({
   const { append, remove } = useFieldArray({ control, name: 'teeBoxes' });
   const teeBoxes = useWatch({ control, name: 'teeBoxes' });
   const { errors } = useFormState({ control, name: 'teeBoxes' });
-  const [refusal, setRefusal] = useState<string | null>(null);
+  const [removalError, setRemovalError] = useState<string | null>(null);
   const selectedTeeBox = teeBoxes.at(selectedIndex);
 
   function selectTeeBox(index: number): void {
-    setRefusal(null);
+    setRemovalError(null);
     onSelectIndex(index);
   }
 
@@ -58,8 +58,8 @@ export function TeeBoxFields({
   function requestRemoval(): void {
     if (!selectedTeeBox) return;
     if (playedTeeBoxIds.includes(selectedTeeBox.id))
-      return setRefusal('A round uses this tee, so it can’t be removed');
-    if (teeBoxes.length === 1) return setRefusal('A course needs at least one tee');
+      return setRemovalError('A round uses this tee, so it can’t be removed');
+    if (teeBoxes.length === 1) return setRemovalError('A course needs at least one tee');
     const yardageCount = selectedTeeBox.yardages.filter((yardage) => yardage.trim() !== '').length;
     if (yardageCount === 0) return removeTeeBox();
     showSheet(
@@ -99,13 +99,14 @@ export function TeeBoxFields({
           key={`${selectedIndex}:${selectedTeeBox.id}`}
           control={control}
           name={`teeBoxes.${selectedIndex}.name`}
+          dependentField="teeBoxes"
           label="Tee name"
           trailing={
             <IconButton icon="delete" label="Remove tee" size={ICON_SIZE.md} onPress={requestRemoval} />
           }
         />
       )}
-      {refusal && <FieldError message={refusal} />}
+      {removalError && <FieldError message={removalError} />}
     </>
   );
 }

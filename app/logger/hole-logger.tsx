@@ -1,9 +1,11 @@
 import { useNavigation } from '@react-navigation/native';
-import { useRef, useState, useSyncExternalStore, type ReactElement } from 'react';
+import { useRef, useSyncExternalStore, type ReactElement } from 'react';
 import { ScrollView, View } from 'react-native';
 
 import { Screen } from '@/components/layout/screen';
+import { useGoBack } from '@/components/layout/use-go-back';
 import { useLeaveConfirmation } from '@/components/overlays/use-leave-confirmation';
+import { useRecapHoleNumber } from '@/components/rounds/hole-recap';
 import { createThemedStyles } from '@/components/theme';
 import { PAGE_MARGIN } from '@/constants/layout';
 import { formatHoleList } from '@/lib/format/labels';
@@ -34,11 +36,12 @@ export function HoleLogger({
   const navigation = useNavigation();
   const { controlHeight } = useLoggerDensity();
   const state = useSyncExternalStore(store.subscribe, store.getState);
-  const [recapHoleNumber, setRecapHoleNumber] = useState<number | null>(null);
+  const [recapHoleNumber, setRecapHoleNumber] = useRecapHoleNumber();
+  const goBack = useGoBack();
   const scrollView = useRef<ScrollView>(null);
   const { round, form } = state;
 
-  function openHole(holeNumber: number, recapHole: number | null = null): void {
+  function openHole(holeNumber: number, recapHole?: number): void {
     store.openHole(holeNumber);
     setRecapHoleNumber(recapHole);
     scrollView.current?.scrollTo({ y: 0, animated: false });
@@ -52,15 +55,16 @@ export function HoleLogger({
     navigation.navigate('RoundSummary', { roundId: store.getState().round.id, recapHoleNumber: recapHole });
   }
 
-  function closeLogger(): void {
-    if (navigation.isFocused()) navigation.goBack();
+  /** Waits for writes in flight and stays if one fails. A write that has already failed gets the leave confirmation. */
+  async function closeLogger(): Promise<void> {
+    if (getFailedHoles(store.getState()).length > 0 || (await store.flushWrites())) goBack();
   }
 
-  function advance(): void {
+  function advanceHole(): void {
     const current = store.getState();
     const step = getNextStep(current, isCorrection);
     const recapHole = current.wasLoggedOnArrival ? undefined : current.form.holeNumber;
-    if (step === 'scorecard') closeLogger();
+    if (step === 'scorecard') void closeLogger();
     else if (step === 'summary') void openSummary(recapHole);
     else openHole(step, recapHole);
   }
@@ -69,10 +73,10 @@ export function HoleLogger({
   function openReset(holeNumber: number): void {
     if (!navigation.isFocused()) return;
     navigation.navigate('BreathingReset', { holeNumber });
-    void store.recordReset(holeNumber);
+    void store.setResetUsed(holeNumber, true);
   }
 
-  const isCountingDown = useAutoAdvance(state, advance);
+  const { isCountingDown, advanceManually } = useAutoAdvance(state, advanceHole);
   const showMenu = useHoleMenu(store, isCorrection ? null : () => openSummary());
   const failedHoles = getFailedHoles(state).map((draft) => draft.holeNumber);
   useLeaveConfirmation({
@@ -103,7 +107,7 @@ export function HoleLogger({
           label={typeof nextStep === 'number' ? `Hole ${nextStep}` : EXIT_LABELS[nextStep]}
           isCountingDown={isCountingDown}
           height={controlHeight}
-          onPress={advance}
+          onPress={advanceManually}
         />
       </LoggerFooter>
     </Screen>

@@ -5,9 +5,9 @@ import { AppText } from '@/components/app-text';
 import { IconButton } from '@/components/controls/icon-button';
 import { Row } from '@/components/layout/row';
 import { ICON_SIZE, SPACING } from '@/constants/layout';
-import { getRoundTeeBox, joinDetails } from '@/lib/format/labels';
+import { joinDetails } from '@/lib/format/labels';
 import { formatToPar, formatYardage } from '@/lib/format/numbers';
-import type { RoundDetail } from '@/lib/golf/round';
+import { getRoundTeeBox, type RoundDetail } from '@/lib/golf/round';
 import { sumToPar } from '@/lib/stats/samples';
 
 type LoggerHeaderProps = {

@@ -43,16 +43,25 @@ export function getFailedHoles({ unsavedHoles }: StoredState): HoleDraft[] {
     .map((hole) => hole.draft);
 }
 
-/**
- * Returns the hole that a breathing reset is recorded on. Auto-advance usually moves on first, so an
- * untouched hole defers to a previous one that is frustrated and has no reset.
- */
-export function getResetTarget(state: LoggerState): HoleDraft {
+/** Auto-advance usually moves on before the golfer acts, so an untouched hole may defer to the previous one. */
+function findDeferredHole(state: LoggerState): HoleDraft | null {
   const { holeNumber } = state.form;
   const previousHole = getAdjacentHole(state.round, holeNumber, -1);
-  if (previousHole === null || getHoleStatus(state, holeNumber) !== 'untouched') return state.form;
+  if (previousHole === null || getHoleStatus(state, holeNumber) !== 'untouched') return null;
   const previousValues = getHoleValues(state, previousHole);
-  return isFrustrated(previousValues) && !previousValues.resetUsed ? previousValues : state.form;
+  return isFrustrated(previousValues) ? previousValues : null;
+}
+
+/** Returns the hole that a breathing reset is recorded on. */
+export function getResetTarget(state: LoggerState): HoleDraft {
+  const deferredHole = findDeferredHole(state);
+  return deferredHole && !deferredHole.resetUsed ? deferredHole : state.form;
+}
+
+/** Returns the number of the hole whose reset the menu can remove, or null. */
+export function findRemovableReset(state: LoggerState): number | null {
+  const hole = findDeferredHole(state) ?? state.form;
+  return hole.resetUsed ? hole.holeNumber : null;
 }
 
 /**

@@ -24,7 +24,7 @@ function ProgressLine({ state }: { state: LoggerState }): ReactElement {
 type LoggerStatusProps = {
   state: LoggerState;
   store: LoggerStore;
-  recapHoleNumber: number | null;
+  recapHoleNumber: number | undefined;
   onOpenHole: (holeNumber: number) => void;
 };
 
@@ -52,11 +52,7 @@ export function LoggerStatus({ state, store, recapHoleNumber, onOpenHole }: Logg
     return <StatusLine icon="alert" color="error" message="This edit isn’t saved." action={action} />;
   }
 
-  const recapEntry = recapHoleNumber === null ? undefined : findHole(entries, recapHoleNumber);
-  if (!recapEntry) return <ProgressLine state={state} />;
-  return (
-    <HoleRecap key={recapHoleNumber} entry={recapEntry} onEdit={() => onOpenHole(recapEntry.holeNumber)}>
-      <ProgressLine state={state} />
-    </HoleRecap>
-  );
+  const recapEntry = entries.find((entry) => entry.holeNumber === recapHoleNumber);
+  if (recapEntry) return <HoleRecap entry={recapEntry} onEdit={() => onOpenHole(recapEntry.holeNumber)} />;
+  return <ProgressLine state={state} />;
 }

@@ -1,4 +1,4 @@
-import fc from 'fast-check';
+import * as fc from 'fast-check';
 
 import { storeHistory } from '@/dev/history';
 import { openNodeDatabase } from '@/dev/node-database';
@@ -122,7 +122,7 @@ test('discarding an invalid edit keeps a reset used during it', async () => {
   const { store, readRound } = await createStore();
   await store.updateForm(REQUIRED_FIELDS);
   await store.updateForm({ putts: 5 });
-  await store.recordReset(1);
+  await store.setResetUsed(1, true);
   await store.discardEdit();
   expect(await readRound()).toMatchObject({ entries: [{ putts: 2, resetUsed: true }], drafts: [] });
 });

@@ -1,7 +1,13 @@
 import type { Repository } from '@/lib/data/repository';
 import type { HoleDraft } from '@/lib/golf/hole';
-import { applyHoleChange, convertDraftToEntry, type HoleChange } from '@/lib/golf/hole-draft';
+import {
+  applyHoleChange,
+  convertDraftToEntry,
+  hasOnlyDefaults,
+  type HoleChange,
+} from '@/lib/golf/hole-draft';
 import { findHole, type RoundDetail } from '@/lib/golf/round';
+import { requireRound } from '@/lib/golf/round-rules';
 
 import {
   getFailedHoles,
@@ -61,9 +67,15 @@ export class LoggerStore {
     return this.writeHole(form);
   }
 
-  recordReset(holeNumber: number): Promise<void> {
-    if (holeNumber === this.state.form.holeNumber) return this.updateForm({ resetUsed: true });
-    return this.writeHole({ ...getHoleValues(this.state, holeNumber), resetUsed: true });
+  setResetUsed(holeNumber: number, resetUsed: boolean): Promise<void> {
+    if (holeNumber === this.state.form.holeNumber) return this.updateForm({ resetUsed });
+    return this.writeHole({ ...getHoleValues(this.state, holeNumber), resetUsed });
+  }
+
+  /** A hole that holds nothing but the reset becomes untouched again; only that write rejects on failure. */
+  removeReset(holeNumber: number): Promise<void> {
+    const isResetAlone = hasOnlyDefaults({ ...getHoleValues(this.state, holeNumber), resetUsed: false });
+    return isResetAlone ? this.clearHole(holeNumber) : this.setResetUsed(holeNumber, false);
   }
 
   /** Restores the open hole's saved entry. A reset used since then is kept. */
@@ -124,9 +136,7 @@ export class LoggerStore {
 
   private async readRound(): Promise<RoundDetail> {
     const { id } = this.state.round;
-    const round = await this.options.repository.getRound(id);
-    if (!round) throw new Error(`roundId ${id} does not exist`);
-    return round;
+    return requireRound(await this.options.repository.getRound(id), id);
   }
 
   private replaceUnsavedHole(holeNumber: number, hole: UnsavedHole | null): LoggerState['unsavedHoles'] {

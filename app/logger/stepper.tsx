@@ -1,5 +1,5 @@
 import type { PropsWithChildren, ReactElement } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { AccessibilityInfo, StyleSheet, View } from 'react-native';
 
 import { AppText } from '@/components/app-text';
 import { ControlFrame } from '@/components/controls/control-frame';
@@ -29,6 +29,12 @@ export function Stepper({
 }: StepperProps): ReactElement {
   const name = label.toLowerCase();
   const buttonProps = { size: ICON_SIZE.md, style: styles.button };
+
+  function applyStep(step: 1 | -1): void {
+    AccessibilityInfo.announceForAccessibility(`${label}: ${value + step}`);
+    onStep(step);
+  }
+
   return (
     <Row gap={0} align="stretch" style={{ minHeight: height }}>
       <ControlFrame hasError={hasError} />
@@ -37,9 +43,9 @@ export function Stepper({
         icon="minus"
         label={`Decrease ${name}`}
         disabled={value <= range.min}
-        onPress={() => onStep(-1)}
+        onPress={() => applyStep(-1)}
       />
-      <View accessible aria-label={`${label}: ${value}`} aria-live="polite" style={styles.value}>
+      <View accessible aria-label={`${label}: ${value}`} style={styles.value}>
         {children ?? <AppText variant="smallFigure">{value}</AppText>}
       </View>
       <IconButton
@@ -47,7 +53,7 @@ export function Stepper({
         icon="plus"
         label={`Increase ${name}`}
         disabled={value >= range.max}
-        onPress={() => onStep(1)}
+        onPress={() => applyStep(1)}
       />
     </Row>
   );

@@ -1,10 +1,11 @@
 import { ActionSheet, type SheetAction } from '@/components/overlays/action-sheet';
 import { useOverlays } from '@/components/overlays/overlay-context';
 import { useWrite } from '@/components/overlays/use-write';
+import { joinDetails } from '@/lib/format/labels';
 import { PARS } from '@/lib/golf/hole';
 import { canClearHole } from '@/lib/golf/round-rules';
 
-import { getHoleStatus } from './logger-state';
+import { findRemovableReset, getHoleStatus } from './logger-state';
 import type { LoggerStore } from './logger-store';
 
 /** Returns a function that opens the header's menu. `onOpenSummary` is null when the menu offers no summary. */
@@ -50,15 +51,16 @@ export function useHoleMenu(store: LoggerStore, onOpenSummary: (() => unknown) |
 
   return function showMenu() {
     const state = store.getState();
-    const { holeNumber, resetUsed } = state.form;
+    const { holeNumber } = state.form;
+    const resetHole = findRemovableReset(state);
     const actions: SheetAction[] = [];
     if (onOpenSummary) actions.push({ label: 'Round summary', variant: 'outlined', onPress: onOpenSummary });
     actions.push({ label: 'Correct par', variant: 'outlined', onPress: showParChoices });
-    if (resetUsed) {
+    if (resetHole !== null) {
       actions.push({
-        label: 'Remove Let It Go',
+        label: joinDetails('Remove Let It Go', resetHole !== holeNumber && `Hole ${resetHole}`),
         variant: 'outlined',
-        onPress: () => store.updateForm({ resetUsed: false }),
+        onPress: () => runWrite(() => store.removeReset(resetHole)),
       });
     }
     if (getHoleStatus(state, holeNumber) !== 'untouched') {

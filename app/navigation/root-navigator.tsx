@@ -43,7 +43,13 @@ export function RootNavigator(): ReactElement {
         <Stack.Screen name="CourseSearch" component={CourseSearchScreen} />
         <Stack.Screen name="CourseEditor" component={CourseEditorScreen} />
         <Stack.Screen name="RoundSetup" component={RoundSetupScreen} />
-        <Stack.Screen name="HoleLogger" component={HoleLoggerScreen} getId={getRoundId} />
+        <Stack.Screen
+          name="HoleLogger"
+          component={HoleLoggerScreen}
+          getId={getRoundId}
+          // From iOS 26 the back swipe starts anywhere, so a thumb sliding on a control would close the logger.
+          options={{ fullScreenGestureEnabled: false }}
+        />
         <Stack.Screen
           name="BreathingReset"
           component={BreathingResetScreen}

@@ -30,22 +30,22 @@ export function TroubleHolesCard({
     courses.find(({ id }) => id === hole.courseId)?.name ?? '';
   const isOverPar = (hole: TroubleHole): boolean => roundTo(hole.meanToPar, 1) > 0;
   const [hardest] = holes;
-  const rank = holes[1]?.meanToPar === hardest.meanToPar ? 'ties for your hardest' : 'is your hardest';
+  const rankText = holes[1]?.meanToPar === hardest.meanToPar ? 'ties for your hardest' : 'is your hardest';
   return (
     <Section title={TITLE}>
       <AppText variant="heading">
         {isOverPar(hardest)
-          ? `Hole ${hardest.holeNumber} at ${getCourseName(hardest)} ${rank}.`
+          ? `Hole ${hardest.holeNumber} at ${getCourseName(hardest)} ${rankText}.`
           : 'Even your hardest holes average par or better.'}
       </AppText>
       {holes.map((hole) => {
-        const plays = `Played ${formatCount(hole.playCount, 'time')}`;
+        const playCountText = `Played ${formatCount(hole.playCount, 'time')}`;
         const toPar = formatToPar(hole.meanToPar, 1);
         return (
           <Row
             key={`${hole.courseId}:${hole.holeNumber}`}
             accessible
-            aria-label={`Hole ${hole.holeNumber} at ${getCourseName(hole)}, ${plays}: ${toPar}`}
+            aria-label={`Hole ${hole.holeNumber} at ${getCourseName(hole)}, ${playCountText}: ${toPar}`}
             style={styles.row}
           >
             <View style={styles.badge}>
@@ -57,7 +57,7 @@ export function TroubleHolesCard({
               <AppText variant="label" numberOfLines={2}>
                 {getCourseName(hole)}
               </AppText>
-              <AppText variant="small">{plays}</AppText>
+              <AppText variant="small">{playCountText}</AppText>
             </Fill>
             <AppText variant="smallFigure" color={isOverPar(hole) ? 'error' : 'primary'}>
               {toPar}

@@ -26,7 +26,7 @@ export function StartRoundButton({ variant }: { variant: ButtonVariant }): React
 
   function showConflict(round: RoundDetail): void {
     const hasEntries = round.entries.length > 0;
-    const loss = hasEntries
+    const deletionMessage = hasEntries
       ? `Abandoning it deletes ${formatCount(round.entries.length, 'logged hole')}.`
       : 'It has no logged holes yet, and abandoning it deletes it.';
     const finishAction: SheetAction = {
@@ -37,7 +37,7 @@ export function StartRoundButton({ variant }: { variant: ButtonVariant }): React
     showSheet(
       <ActionSheet
         title="A round is in progress"
-        message={`Your round at ${round.courseName} is still open. ${loss}`}
+        message={`Your round at ${round.courseName} is still open. ${deletionMessage}`}
         actions={[
           { label: 'Resume round', onPress: () => openRound(round) },
           ...(hasEntries ? [finishAction] : []),

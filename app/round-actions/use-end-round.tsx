@@ -65,7 +65,11 @@ export function useEndRound(onEnded: () => unknown): EndRoundActions {
     if (warning === '') return completeRound(round);
     return showSheet(
       <ActionSheet
-        title={`Finish with ${round.entries.length} of ${round.holeCount} holes?`}
+        title={
+          round.entries.length < round.holeCount
+            ? `Finish with ${round.entries.length} of ${round.holeCount} holes?`
+            : 'Finish this round?'
+        }
         message={warning}
         actions={[{ label: 'Finish round', onPress: () => completeRound(round) }]}
         cancelLabel="Keep playing"

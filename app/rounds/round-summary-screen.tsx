@@ -7,15 +7,17 @@ import { RoundInsights } from '@/components/insights/round-insights';
 import { StackHeader } from '@/components/layout/headers';
 import { LoadingState } from '@/components/layout/loading-state';
 import { Footer, Screen, ScrollBody } from '@/components/layout/screen';
-import { HoleRecap } from '@/components/rounds/hole-recap';
+import { useGoBack } from '@/components/layout/use-go-back';
+import { HoleRecap, useRecapHoleNumber } from '@/components/rounds/hole-recap';
 import { useQuery } from '@/lib/services/use-query';
 
 import { readRound } from './read-round';
 import { RoundHeading, RoundTotals } from './round-totals';
 
 export function RoundSummaryScreen({ navigation, route }: ScreenProps<'RoundSummary'>): ReactElement {
-  const { roundId, recapHoleNumber } = route.params;
-  const { data: round } = useQuery(readRound, roundId);
+  const [recapHoleNumber] = useRecapHoleNumber(route.params.recapHoleNumber);
+  const goBack = useGoBack();
+  const { data: round } = useQuery(readRound, route.params.roundId);
   const { finishRound } = useEndRound(() => navigation.popToTop());
   const recapEntry = round?.entries.find((entry) => entry.holeNumber === recapHoleNumber);
   return (
@@ -30,7 +32,7 @@ export function RoundSummaryScreen({ navigation, route }: ScreenProps<'RoundSumm
           </ScrollBody>
           <Footer>
             {/* The logger below this screen is still on the recapped hole. */}
-            {recapEntry && <HoleRecap entry={recapEntry} onEdit={navigation.goBack} />}
+            {recapEntry && <HoleRecap entry={recapEntry} onEdit={goBack} />}
             <Button label="Finish" onPress={() => finishRound(round)} />
           </Footer>
         </>

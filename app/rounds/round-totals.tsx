@@ -7,11 +7,13 @@ import { Row } from '@/components/layout/row';
 import { Divider } from '@/components/layout/screen';
 import { SPACING } from '@/constants/layout';
 import { formatDate } from '@/lib/format/dates';
-import { formatRoundLength, formatRoundTees, joinDetails } from '@/lib/format/labels';
+import { formatRoundLength, formatRoundTees, formatSpokenScore, joinDetails } from '@/lib/format/labels';
 import { formatNumber, formatToPar } from '@/lib/format/numbers';
 import type { RoundDetail } from '@/lib/golf/round';
 import { useToday } from '@/lib/services/contexts';
 import { computeTotals } from '@/lib/stats/totals';
+
+import { ScorecardIllustration } from './scorecard-illustration';
 
 export function RoundHeading({ round }: { round: RoundDetail }): ReactElement {
   const today = useToday();
@@ -27,8 +29,11 @@ export function RoundTotals({ round }: { round: RoundDetail }): ReactElement {
   if (totals.mentalScore === null) {
     return (
       <View style={styles.empty}>
-        <AppText variant="heading">No holes logged yet.</AppText>
-        <AppText color="secondaryText">
+        <ScorecardIllustration />
+        <AppText variant="heading" align="center">
+          No holes logged yet.
+        </AppText>
+        <AppText color="secondaryText" align="center">
           Your totals and insights appear here from the first hole you log.
         </AppText>
       </View>
@@ -43,7 +48,7 @@ export function RoundTotals({ round }: { round: RoundDetail }): ReactElement {
       <Row wraps justify="space-between" style={styles.headline}>
         <Row
           accessible
-          aria-label={joinDetails(`Score ${totals.score}, ${toPar}`, partialLength)}
+          aria-label={joinDetails(formatSpokenScore(totals), partialLength)}
           gap={SPACING.sm}
           align="baseline"
         >
@@ -77,7 +82,13 @@ export function RoundTotals({ round }: { round: RoundDetail }): ReactElement {
 }
 
 const styles = StyleSheet.create({
-  empty: { gap: SPACING.sm, paddingVertical: SPACING.xl },
+  empty: {
+    flexGrow: 1,
+    alignItems: 'center',
+    justifyContent: 'center',
+    gap: SPACING.sm,
+    paddingVertical: SPACING.xl,
+  },
   headline: { marginBottom: SPACING.md },
   figures: { rowGap: SPACING.md, paddingVertical: SPACING.lg },
 });

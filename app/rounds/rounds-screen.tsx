@@ -9,7 +9,7 @@ import { EmptyState } from '@/components/layout/empty-state';
 import { TabHeader } from '@/components/layout/headers';
 import { LoadingState } from '@/components/layout/loading-state';
 import { Screen } from '@/components/layout/screen';
-import { useScrollRule } from '@/components/layout/use-scroll-rule';
+import { useScrollDivider } from '@/components/layout/use-scroll-divider';
 import { PAGE_MARGIN, SPACING } from '@/constants/layout';
 import { formatMonth } from '@/lib/format/dates';
 import { useQuery } from '@/lib/services/use-query';
@@ -21,7 +21,7 @@ import { SwipeableRoundRow } from './swipeable-round-row';
 export function RoundsScreen(): ReactElement {
   const { data: items, reload } = useQuery(readRoundList, undefined);
   const { confirmDeleteRound } = useEndRound(reload);
-  const scrollRule = useScrollRule();
+  const scrollDivider = useScrollDivider();
   return (
     <Screen>
       <TabHeader title="Rounds" />
@@ -37,7 +37,7 @@ export function RoundsScreen(): ReactElement {
       )}
       {items !== undefined && items.length > 0 && (
         <FlashList
-          {...scrollRule}
+          {...scrollDivider}
           data={items}
           keyExtractor={(item) => (typeof item === 'string' ? item : item.id)}
           getItemType={(item) => typeof item}

@@ -9,7 +9,7 @@ import { formatNumber } from '@/lib/format/numbers';
 import type { HoleEntry } from '@/lib/golf/hole';
 import type { Totals } from '@/lib/stats/totals';
 
-export type ScorecardRow = {
+type ScorecardRow = {
   label: string;
   renderEntry: (entry: HoleEntry) => ReactElement | false;
   /** Receives the logged holes of one nine, of which there is at least one. */
@@ -59,7 +59,7 @@ export const SCORECARD_ROWS: ScorecardRow[] = [
   { label: 'Mood', renderEntry: (entry) => <EmotionStrip holes={[entry]} cellSize={14} /> },
 ];
 
-/** Shown only in a round in which the breathing reset was used. */
+/** Shown only for a nine in which the breathing reset was used. */
 export const RESET_ROW: ScorecardRow = {
   label: 'Let It Go',
   renderEntry: (entry) => entry.resetUsed && <Icon name="reset" size={ICON_SIZE.sm} />,

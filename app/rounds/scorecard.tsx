@@ -7,14 +7,14 @@ import { Icon } from '@/components/icon';
 import { Row } from '@/components/layout/row';
 import { createThemedStyles } from '@/components/theme';
 import { ICON_SIZE, RADIUS, SPACING } from '@/constants/layout';
-import { EMOTION_LABELS, joinDetails } from '@/lib/format/labels';
+import { EMOTION_LABELS, formatRoutine, joinDetails } from '@/lib/format/labels';
 import { formatCount } from '@/lib/format/numbers';
 import type { HoleEntry } from '@/lib/golf/hole';
 import { getPlayOrder } from '@/lib/golf/play-order';
 import { findHole, type RoundDetail } from '@/lib/golf/round';
 import { computeTotals } from '@/lib/stats/totals';
 
-import { Numeral, RESET_ROW, SCORECARD_ROWS, type ScorecardRow } from './scorecard-rows';
+import { Numeral, RESET_ROW, SCORECARD_ROWS } from './scorecard-rows';
 
 function describeEntry(entry: HoleEntry | undefined): string {
   if (!entry) return 'not logged';
@@ -23,7 +23,7 @@ function describeEntry(entry: HoleEntry | undefined): string {
     `score ${entry.score}`,
     formatCount(entry.putts, 'putt'),
     `commitment ${entry.commitment}`,
-    entry.routineDone ? 'routine done' : 'no routine',
+    formatRoutine(entry),
     EMOTION_LABELS[entry.emotion],
     ...(entry.resetUsed ? ['Let It Go used'] : []),
   ].join(', ');
@@ -41,14 +41,10 @@ function Cells({ contents, isLabel }: { contents: ReactNode[]; isLabel?: boolean
 
 type ScorecardProps = { round: RoundDetail; onEditHole: (holeNumber: number) => void };
 
-function Nine({
-  round,
-  holeNumbers,
-  rows,
-  onEditHole,
-}: ScorecardProps & { holeNumbers: number[]; rows: ScorecardRow[] }): ReactElement {
+function Nine({ round, holeNumbers, onEditHole }: ScorecardProps & { holeNumbers: number[] }): ReactElement {
   const styles = useStyles();
   const entries = round.entries.filter((entry) => holeNumbers.includes(entry.holeNumber));
+  const rows = entries.some((entry) => entry.resetUsed) ? [...SCORECARD_ROWS, RESET_ROW] : SCORECARD_ROWS;
   const totals = computeTotals(entries);
   const totalTitle = holeNumbers[0] === 1 ? 'Out' : 'In';
   const totalTexts = rows.map((row) => (entries.length > 0 && row.formatTotal?.(totals)) || '');
@@ -106,9 +102,6 @@ export function Scorecard({ round, onEditHole }: ScorecardProps): ReactElement {
   const styles = useStyles();
   const playOrder = getPlayOrder(round);
   const nines = [playOrder.slice(0, 9), playOrder.slice(9)].filter((nine) => nine.length > 0);
-  const rows = round.entries.some((entry) => entry.resetUsed)
-    ? [...SCORECARD_ROWS, RESET_ROW]
-    : SCORECARD_ROWS;
   return (
     <View style={styles.scorecard}>
       {nines.map((holeNumbers) => (
@@ -116,7 +109,7 @@ export function Scorecard({ round, onEditHole }: ScorecardProps): ReactElement {
           key={holeNumbers[0]}
           round={round}
           holeNumbers={holeNumbers}
-          rows={rows}
+
           onEditHole={onEditHole}
         />
       ))}

@@ -20,7 +20,10 @@ export function SwipeableRoundRow({ round, onDelete }: SwipeableRoundRowProps): 
 
   // FlashList recycles this component for other rounds, which must not inherit an open action.
   useLayoutEffect(() => {
-    if (isSwiped.current) swipeable.current?.reset();
+    if (!isSwiped.current) return;
+    swipeable.current?.reset();
+    // reset leaves the library's tap gesture enabled, which would cancel presses on the row; close disables it.
+    swipeable.current?.close();
     isSwiped.current = false;
   }, [round.id]);
 

@@ -9,7 +9,7 @@ import { Section } from '@/components/layout/section';
 import { EmotionStrip } from '@/components/rounds/emotion-marks';
 import { SPACING } from '@/constants/layout';
 import { formatDate } from '@/lib/format/dates';
-import { formatRoundLength, joinDetails } from '@/lib/format/labels';
+import { formatRoundLength, formatSpokenScore, joinDetails } from '@/lib/format/labels';
 import { formatNumber, formatToPar } from '@/lib/format/numbers';
 import { isScoringRound, type Round } from '@/lib/golf/round';
 import { useToday } from '@/lib/services/contexts';
@@ -33,16 +33,19 @@ function BestRound({ title, round, shortfall }: BestRoundProps): ReactElement {
   const totals = computeTotals(round.entries);
   const mentalScore = formatNumber(computeMentalScore(totals));
   const toPar = formatToPar(totals.toPar);
-  const when = joinDetails(formatDate(round.date, today), !isScoringRound(round) && formatRoundLength(round));
+  const dateText = joinDetails(
+    formatDate(round.date, today),
+    !isScoringRound(round) && formatRoundLength(round),
+  );
   return (
     <RoundCard
       roundId={round.id}
       spokenLabel={joinDetails(
         title,
         round.courseName,
-        when,
+        dateText,
         `Mental ${mentalScore}`,
-        `Score ${totals.score}, ${toPar}`,
+        formatSpokenScore(totals),
       )}
     >
       <AppText variant="caption">{title}</AppText>
@@ -54,7 +57,7 @@ function BestRound({ title, round, shortfall }: BestRoundProps): ReactElement {
         {round.courseName}
       </AppText>
       <AppText variant="small" style={styles.date}>
-        {when}
+        {dateText}
       </AppText>
       <EmotionStrip holes={round.entries} cellSize={7.4} />
     </RoundCard>

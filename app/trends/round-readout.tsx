@@ -14,7 +14,7 @@ import { RoundCard } from './round-card';
 
 /** The round selected in a chart, with its value in that chart. */
 export function RoundReadout({ round, valueText }: { round: Round; valueText: string | null }): ReactElement {
-  const date = formatDate(round.date, useToday());
+  const title = `${round.courseName}, ${formatDate(round.date, useToday())}`;
   const { score, toPar } = computeTotals(round.entries);
   const details = joinDetails(
     `Shot ${score} (${formatToPar(toPar)})`,
@@ -22,17 +22,12 @@ export function RoundReadout({ round, valueText }: { round: Round; valueText: st
     valueText,
   );
   return (
-    <RoundCard roundId={round.id} spokenLabel={joinDetails(`${round.courseName}, ${date}`, details)}>
+    <RoundCard roundId={round.id} spokenLabel={joinDetails(title, details)}>
       <Row>
         <Fill>
-          <Row gap={0}>
-            <AppText variant="smallLabel" numberOfLines={1} style={{ flexShrink: 1 }}>
-              {round.courseName}
-            </AppText>
-            <AppText variant="smallLabel" numberOfLines={1} style={{ flexShrink: 0 }}>
-              , {date}
-            </AppText>
-          </Row>
+          <AppText variant="smallLabel" numberOfLines={1} ellipsizeMode="middle">
+            {title}
+          </AppText>
           <AppText variant="small">{details}</AppText>
         </Fill>
         <Icon name="forward" />

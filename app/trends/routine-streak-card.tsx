@@ -13,16 +13,11 @@ const MAX_CELL_COUNT = 20;
 type RoutineStreakCardProps = {
   streak: RoutineStreak;
   routinePoints: SeriesPoint[];
-  visibleRoundCount: number;
 };
 
-export function RoutineStreakCard({
-  streak,
-  routinePoints,
-  visibleRoundCount,
-}: RoutineStreakCardProps): ReactElement {
+export function RoutineStreakCard({ streak, routinePoints }: RoutineStreakCardProps): ReactElement {
   const cells = routinePoints
-    .slice(-Math.min(visibleRoundCount, MAX_CELL_COUNT))
+    .slice(-MAX_CELL_COUNT)
     .map(({ value }) => ({ isFilled: value >= ROUTINE_STREAK_PERCENT }));
   const filledCount = cells.filter((cell) => cell.isFilled).length;
   const sample = `${filledCount} of your last ${cells.length} rounds`;

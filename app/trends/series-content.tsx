@@ -4,8 +4,9 @@ import { StyleSheet, View } from 'react-native';
 import { AppText } from '@/components/app-text';
 import { InsufficientData } from '@/components/insights/insufficient-data';
 import { Row } from '@/components/layout/row';
+import { useTheme } from '@/components/theme';
 import { SPACING } from '@/constants/layout';
-import { formatNumber, roundTo } from '@/lib/format/numbers';
+import { formatCount, formatNumber, roundTo } from '@/lib/format/numbers';
 import { formatShortfall } from '@/lib/format/shortfall';
 import { ROLLING_WINDOW_SIZE, type Series } from '@/lib/stats/series';
 
@@ -16,9 +17,12 @@ import { TrendChart } from './trend-chart';
 const MIN_POINT_COUNT = 2;
 
 function Change({ change, definition }: { change: number; definition: SeriesDefinition }): ReactElement {
-  const { fractionDigits, suffix } = definition.changeFormat;
+  const { isLargeText } = useTheme();
+  const { fractionDigits, unit } = definition.changeFormat;
   const rounded = roundTo(change, fractionDigits);
-  const amount = formatNumber(Math.abs(rounded), fractionDigits) + suffix;
+  const amount = unit
+    ? formatCount(Math.abs(rounded), unit)
+    : formatNumber(Math.abs(rounded), fractionDigits);
   const isBetter = definition.isLowerBetter ? rounded < 0 : rounded > 0;
   const [arrow, direction] = rounded > 0 ? ['▲', 'Up'] : ['▼', 'Down'];
   const comparison = `vs the ${ROLLING_WINDOW_SIZE} before`;
@@ -26,7 +30,7 @@ function Change({ change, definition }: { change: number; definition: SeriesDefi
     <View
       accessible
       aria-label={`${rounded === 0 ? 'No change' : `${direction} ${amount}`} ${comparison}`}
-      style={styles.change}
+      style={!isLargeText && styles.change}
     >
       <AppText
         variant="small"

@@ -11,8 +11,8 @@ export type SeriesDefinition = {
   formatValue: (value: number) => string;
   /** Precedes the value in the read-out; null when the read-out's score already states it. */
   readoutLabel: string | null;
-  /** The precision and suffix of the change. */
-  changeFormat: { fractionDigits: number; suffix: string };
+  /** The precision and singular unit of the change. */
+  changeFormat: { fractionDigits: number; unit?: string };
   scale: ValueScale;
   /** Names the rounds that the series includes; see SampleRequirement. */
   roundNoun: string;
@@ -29,7 +29,7 @@ export const TO_PAR_SCALE: ValueScale = {
 
 const PERCENT_SERIES = {
   formatValue: formatPercent,
-  changeFormat: { fractionDigits: 0, suffix: ' pt' },
+  changeFormat: { fractionDigits: 0, unit: 'pt' },
   scale: PERCENT_SCALE,
   roundNoun: 'round(s)',
 };
@@ -40,7 +40,7 @@ export const SERIES_DEFINITIONS: Record<SeriesKey, SeriesDefinition> = {
     unit: 'of 100',
     readoutLabel: 'Mental',
     formatValue: formatNumber,
-    changeFormat: { fractionDigits: 0, suffix: '' },
+    changeFormat: { fractionDigits: 0 },
     scale: { ...PERCENT_SCALE, formatTick: formatNumber },
     roundNoun: 'round(s)',
   },
@@ -49,7 +49,7 @@ export const SERIES_DEFINITIONS: Record<SeriesKey, SeriesDefinition> = {
     unit: 'of 5',
     readoutLabel: 'Commitment',
     formatValue: (value) => formatNumber(value, 1),
-    changeFormat: { fractionDigits: 1, suffix: '' },
+    changeFormat: { fractionDigits: 1 },
     scale: { minSpan: 1, limits: [1, 5], formatTick: (value) => formatNumber(value, 1) },
     roundNoun: 'round(s)',
   },
@@ -70,7 +70,7 @@ export const SERIES_DEFINITIONS: Record<SeriesKey, SeriesDefinition> = {
     unit: 'over 18 holes',
     readoutLabel: null,
     formatValue: (value) => formatToPar(value, 1),
-    changeFormat: { fractionDigits: 1, suffix: '' },
+    changeFormat: { fractionDigits: 1 },
     scale: TO_PAR_SCALE,
     roundNoun: FULL_ROUND_NOUN,
     isLowerBetter: true,

@@ -77,7 +77,8 @@ export function TrendChart({ points, definition, isHeadline }: TrendChartProps):
         yAxis={yAxis}
         accessibility={{
           'aria-label': summary,
-          role: 'slider',
+          // iOS maps accessibilityRole "adjustable" to its trait, but not the equivalent role "slider".
+          accessibilityRole: 'adjustable',
           'aria-valuetext': selected
             ? `${formatDate(selected.round.date, today)}: ${formatValue(selected.value)}`
             : undefined,

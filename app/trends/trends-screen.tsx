@@ -72,11 +72,7 @@ function TrendCards({
       <FocusCard recommendation={trends.habitRecommendation} completedRoundCount={roundsById.size} />
       {renderSeriesCard('commitment')}
       {renderSeriesCard('routinePercent')}
-      <RoutineStreakCard
-        streak={trends.routineStreak}
-        routinePoints={trends.routinePercent.points}
-        visibleRoundCount={visibleRoundCount}
-      />
+      <RoutineStreakCard streak={trends.routineStreak} routinePoints={trends.routinePercent.points} />
       {renderSeriesCard('composurePercent')}
       {renderSeriesCard('toPar')}
       {renderSeriesCard('girPercent')}

@@ -67,7 +67,7 @@ export function ChartFrame(props: ChartFrameProps): ReactElement {
   return (
     <View
       accessible
-      role="img"
+      accessibilityRole="image"
       {...accessibility}
       style={{ height: height + X_AXIS_HEIGHT, marginTop: SPACING.xs }}
     >

@@ -1,13 +1,15 @@
-import type { PropsWithChildren, ReactElement } from 'react';
-import { StyleSheet, View, type StyleProp, type ViewStyle } from 'react-native';
+import { useEffect, type PropsWithChildren, type ReactElement } from 'react';
+import { AccessibilityInfo, StyleSheet, View, type StyleProp, type ViewStyle } from 'react-native';
 
 import { AppText } from '@/components/app-text';
 import { Icon } from '@/components/icon';
 import { ICON_SIZE, SPACING } from '@/constants/layout';
 
 export function FieldError({ message }: { message: string }): ReactElement {
+  // iOS has no live regions.
+  useEffect(() => AccessibilityInfo.announceForAccessibility(message), [message]);
   return (
-    <View accessible role="alert" aria-live="polite" style={styles.error}>
+    <View accessible role="alert" style={styles.error}>
       <Icon name="alert" color="error" size={ICON_SIZE.sm - 2} isBold />
       <AppText variant="small" color="error" style={styles.errorText}>
         {message}

@@ -9,6 +9,8 @@ import { MIN_TARGET_SIZE, RADIUS, SPACING } from '@/constants/layout';
 import { ControlFrame } from './control-frame';
 import { HapticPressable } from './haptic-pressable';
 
+const DEFAULT_HEIGHT = MIN_TARGET_SIZE + SPACING.xs;
+
 export type SegmentOption<T> = { value: T; label: string; selectedColor?: ColorToken };
 
 type SegmentedControlProps<T> = {
@@ -29,7 +31,7 @@ export function SegmentedControl<T extends string | number>({
   options,
   value,
   onSelect,
-  height = MIN_TARGET_SIZE + SPACING.xs,
+  height = DEFAULT_HEIGHT,
 }: SegmentedControlProps<T>): ReactElement {
   const styles = useStyles();
   const { colors, isLargeText } = useTheme();

@@ -24,6 +24,7 @@ export function TextField({
   const styles = useStyles();
   const { colors, scheme, textScale } = useTheme();
   const [isFocused, setIsFocused] = useState(false);
+  const fontSize = TYPOGRAPHY.input.fontSize * Math.min(textScale, TYPOGRAPHY.input.maxScale);
   return (
     <View style={[styles.frame, isFocused && styles.focused, hasError && styles.error]}>
       {leading && <View style={styles.leading}>{leading}</View>}
@@ -31,11 +32,11 @@ export function TextField({
         aria-label={label}
         autoCorrect={false}
         keyboardAppearance={scheme}
-        maxFontSizeMultiplier={TYPOGRAPHY.input.maxScale}
+        allowFontScaling={false}
         placeholderTextColor={colors.secondaryText}
         selectionColor={colors.chartPoint}
         {...inputProps}
-        style={[styles.input, { fontSize: TYPOGRAPHY.input.fontSize * textScale }]}
+        style={[styles.input, { fontSize }]}
         onFocus={() => setIsFocused(true)}
         onBlur={(event) => {
           setIsFocused(false);

@@ -7,6 +7,7 @@ import { IconButton } from '@/components/controls/icon-button';
 import { MIN_TARGET_SIZE, PAGE_MARGIN, SPACING } from '@/constants/layout';
 
 import { Fill, Row } from './row';
+import { useGoBack } from './use-go-back';
 
 export function TabHeader({ title }: { title: string }): ReactElement {
   const navigation = useNavigation();
@@ -23,10 +24,10 @@ export function TabHeader({ title }: { title: string }): ReactElement {
 }
 
 export function StackHeader({ title, action }: { title: string; action?: ReactNode }): ReactElement {
-  const navigation = useNavigation();
+  const goBack = useGoBack();
   return (
     <Row gap={0} style={styles.stackHeader}>
-      <IconButton icon="back" label="Back" onPress={() => navigation.isFocused() && navigation.goBack()} />
+      <IconButton icon="back" label="Back" onPress={goBack} />
       <Fill>
         <AppText variant="label" role="heading" align="center" numberOfLines={1} maxScale={1.5}>
           {title}

@@ -6,7 +6,7 @@ import { createThemedStyles, useTheme } from '@/components/theme';
 import type { ColorToken } from '@/constants/colors';
 import { PAGE_MARGIN, SPACING } from '@/constants/layout';
 
-import { useScrollRule } from './use-scroll-rule';
+import { useScrollDivider } from './use-scroll-divider';
 
 export function Screen({
   color = 'background',
@@ -21,7 +21,7 @@ export function ScrollBody({ contentContainerStyle, ...scrollViewProps }: Scroll
   return (
     <ScrollView
       keyboardShouldPersistTaps="handled"
-      {...useScrollRule()}
+      {...useScrollDivider()}
       {...scrollViewProps}
       contentContainerStyle={[useStyles().content, contentContainerStyle]}
     />

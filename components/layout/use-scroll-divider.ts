@@ -3,10 +3,10 @@ import type { ScrollViewProps, ViewStyle } from 'react-native';
 
 import { useTheme } from '@/components/theme';
 
-type ScrollRuleProps = Pick<ScrollViewProps, 'onScroll' | 'scrollEventThrottle'> & { style: ViewStyle };
+type ScrollDividerProps = Pick<ScrollViewProps, 'onScroll' | 'scrollEventThrottle'> & { style: ViewStyle };
 
 /** Returns scroll view props that draw a hairline under the header while content is scrolled beneath it. */
-export function useScrollRule(): ScrollRuleProps {
+export function useScrollDivider(): ScrollDividerProps {
   const { colors } = useTheme();
   const [isScrolled, setIsScrolled] = useState(false);
   return {

@@ -5,6 +5,7 @@ import { createRequiredContext } from '@/lib/services/create-required-context';
 export type Overlays = {
   /** Opens a bottom sheet with `content`, replacing the open one. */
   showSheet: (content: ReactElement) => void;
+  /** Closes the sheet and the toast. */
   hideSheet: () => void;
   /** Runs `action`, then closes the sheet unless `action` replaced it. */
   runSheetAction: (action: () => unknown) => Promise<void>;

@@ -20,12 +20,16 @@ export function OverlayProvider({ children }: PropsWithChildren): ReactElement {
         shownSheetCount.current += 1;
         setSheet(content);
       },
-      hideSheet: () => setSheet(null),
+      // A retry must not outlive the confirmation that the golfer cancelled.
+      hideSheet: () => {
+        setSheet(null);
+        setSaveError(null);
+      },
       runSheetAction: async (action) => {
         if (isActionRunning.current) return;
         isActionRunning.current = true;
         const sheetCountAtStart = shownSheetCount.current;
-        await Promise.resolve(action()).finally(() => {
+        await new Promise((resolve) => resolve(action())).finally(() => {
           isActionRunning.current = false;
         });
         if (shownSheetCount.current === sheetCountAtStart) setSheet(null);

@@ -13,13 +13,13 @@ const MESSAGE = "Couldn't save – try again";
 const TOAST_DURATION_MS = 8000;
 
 /** Clears a footer button or the tab bar. */
-const FOOTER_CLEARANCE = 60;
+const FOOTER_CLEARANCE = 58;
 
 type SaveErrorToastProps = { saveError: { retry: () => unknown }; isFloating: boolean; onHide: () => void };
 
 export function SaveErrorToast({ saveError, isFloating, onHide }: SaveErrorToastProps): ReactElement {
   const styles = useStyles();
-  const bottom = Math.max(useSafeAreaInsets().bottom - SPACING.sm, 0) + FOOTER_CLEARANCE;
+  const bottom = Math.max(useSafeAreaInsets().bottom, SPACING.xs) + FOOTER_CLEARANCE;
 
   useEffect(() => {
     AccessibilityInfo.announceForAccessibility(MESSAGE);
@@ -27,7 +27,7 @@ export function SaveErrorToast({ saveError, isFloating, onHide }: SaveErrorToast
     return () => clearTimeout(timeoutId);
   }, [saveError, onHide]);
 
-  function retry(): void {
+  function retryWrite(): void {
     onHide();
     saveError.retry();
   }
@@ -38,7 +38,7 @@ export function SaveErrorToast({ saveError, isFloating, onHide }: SaveErrorToast
       <Fill>
         <AppText color="background">{MESSAGE}</AppText>
       </Fill>
-      <TextButton label="Retry" color="background" onPress={retry} />
+      <TextButton label="Retry" color="background" onPress={retryWrite} />
     </Row>
   );
 }
@@ -51,5 +51,5 @@ const useStyles = createThemedStyles((colors) => ({
     borderRadius: RADIUS.md,
     backgroundColor: colors.text,
   },
-  floating: { position: 'absolute', left: 0, right: 0 },
+  floating: { position: 'absolute', left: 0, right: 0, marginBottom: 0 },
 }));

@@ -6,7 +6,7 @@ import { useTheme } from '@/components/theme';
 import type { ColorToken } from '@/constants/colors';
 import { EMOTIONS, type Emotion } from '@/lib/golf/hole';
 
-export const EMOTION_COLORS: Record<Emotion, ColorToken> = {
+const EMOTION_COLORS: Record<Emotion, ColorToken> = {
   locked_in: 'primary',
   calm: 'chartPoint',
   neutral: 'outline',

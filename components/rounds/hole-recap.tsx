@@ -7,25 +7,23 @@ import type { HoleEntry } from '@/lib/golf/hole';
 
 const RECAP_DURATION_MS = 6000;
 
-type HoleRecapProps = {
-  entry: HoleEntry;
-  onEdit: () => void;
-  /** Replaces the recap after RECAP_DURATION_MS. */
-  children?: ReactElement;
-};
+/** Holds the number of the hole to recap, and resets it to undefined after RECAP_DURATION_MS. */
+export function useRecapHoleNumber(
+  initialHoleNumber?: number,
+): [number | undefined, (holeNumber?: number) => void] {
+  const [holeNumber, setHoleNumber] = useState(initialHoleNumber);
+  useEffect(() => {
+    if (holeNumber === undefined) return;
+    const timeoutId = setTimeout(() => setHoleNumber(undefined), RECAP_DURATION_MS);
+    return () => clearTimeout(timeoutId);
+  }, [holeNumber]);
+  return [holeNumber, setHoleNumber];
+}
 
 /** States what was just saved, so that a default never becomes a fact unseen. */
-export function HoleRecap({ entry, onEdit, children }: HoleRecapProps): ReactElement | undefined {
-  const [hasExpired, setHasExpired] = useState(false);
+export function HoleRecap({ entry, onEdit }: { entry: HoleEntry; onEdit: () => void }): ReactElement {
   const message = formatHoleRecap(entry);
-
-  useEffect(() => {
-    AccessibilityInfo.announceForAccessibility(message);
-    const timeoutId = setTimeout(() => setHasExpired(true), RECAP_DURATION_MS);
-    return () => clearTimeout(timeoutId);
-  }, [message]);
-
-  if (hasExpired) return children;
+  useEffect(() => AccessibilityInfo.announceForAccessibility(message), [message]);
   const action = { label: 'Edit', spokenLabel: `Edit hole ${entry.holeNumber}`, onPress: onEdit };
   return <StatusLine message={message} icon="check" color="text" action={action} />;
 }

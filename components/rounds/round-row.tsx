@@ -6,7 +6,7 @@ import { HapticPressable } from '@/components/controls/haptic-pressable';
 import { Fill } from '@/components/layout/row';
 import { SPACING } from '@/constants/layout';
 import { formatWeekdayAndDay } from '@/lib/format/dates';
-import { formatRoundLength, joinDetails } from '@/lib/format/labels';
+import { formatRoundLength, formatSpokenScore, joinDetails } from '@/lib/format/labels';
 import { formatNumber, formatToPar } from '@/lib/format/numbers';
 import { isCompleted, type Round } from '@/lib/golf/round';
 import { computeTotals } from '@/lib/stats/totals';
@@ -30,7 +30,7 @@ export function RoundRow({ round, onPress, onDelete }: RoundRowProps): ReactElem
     formatRoundLength(round),
     mentalScore !== null && `Mental ${formatNumber(mentalScore)}`,
   );
-  const result = loggedHoleCount > 0 && `Score ${score}, ${formatToPar(toPar)}`;
+  const result = loggedHoleCount > 0 && formatSpokenScore({ score, toPar });
   return (
     <HapticPressable
       aria-label={joinDetails(round.courseName, status, details, result)}

@@ -39,20 +39,20 @@ export function generateHole(
   random: Random,
   { holeNumber, par, previous, progress, golfer }: HoleContext,
 ): HoleEntry {
-  const isRattled = previous?.emotion === 'frustrated' && !previous.resetUsed;
+  const isAfterFrustration = previous?.emotion === 'frustrated' && !previous.resetUsed;
   const routineDone = random() < 0.55 + 0.36 * progress;
   const commitment = pickWeighted(random, [1, 2, 3, 4, 5], [2, 6, 18, 30, 26 + 40 * progress]);
-  const form =
+  const greenBonus =
     golfer.skill +
     golfer.commitmentEffect * (commitment === 5 ? 0.55 : -0.45) +
     (routineDone ? 0.05 : -0.13) -
-    (isRattled ? 0.16 : 0);
+    (isAfterFrustration ? 0.16 : 0);
 
   const isFairwayHit = random() < 0.5 + (routineDone ? 0.05 : -0.13);
-  const isGreenHit = random() < 0.36 + form;
+  const isGreenHit = random() < 0.36 + greenBonus;
   const extraStrokes = isGreenHit
     ? 0
-    : pickWeighted(random, [1, 2, 3], [Math.max(60 + 100 * form, 1), 33, 8]);
+    : pickWeighted(random, [1, 2, 3], [Math.max(60 + 100 * greenBonus, 1), 33, 8]);
   const penalties = extraStrokes > 1 && random() < 0.25 ? 1 : 0;
   const putts = pickWeighted(
     random,

@@ -1,4 +1,4 @@
-import fc from 'fast-check';
+import * as fc from 'fast-check';
 
 import { findStrokeError } from '@/lib/golf/hole';
 import { getPlayOrder } from '@/lib/golf/play-order';

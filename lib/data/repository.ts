@@ -54,7 +54,10 @@ export interface RoundRepository {
 export interface HoleRepository {
   /** Inserts or replaces the entry and removes the hole's draft. */
   saveEntry(roundId: string, entry: HoleEntry): Promise<void>;
-  /** Inserts or replaces the draft. An entry of the same hole is kept. */
+  /**
+   * Inserts or replaces the draft. An entry of the same hole is kept, but takes the draft's `resetUsed`,
+   * which must survive the draft being discarded.
+   */
   saveDraft(roundId: string, draft: HoleDraft): Promise<void>;
   /** Removes the entry and the draft. Rejects for the only entry of a completed round. */
   clearHole(roundId: string, holeNumber: number): Promise<void>;

@@ -1,8 +1,7 @@
-import type { TeeBox } from '@/lib/golf/course';
 import { getToPar, type Emotion, type HoleEntry } from '@/lib/golf/hole';
-import type { Round, RoundDetail } from '@/lib/golf/round';
+import { getRoundTeeBox, type Round, type RoundDetail } from '@/lib/golf/round';
 
-import { formatCount } from './numbers';
+import { formatCount, formatToPar } from './numbers';
 
 export const EMOTION_LABELS: Record<Emotion, string> = {
   locked_in: 'Locked In',
@@ -50,21 +49,24 @@ export function getScoreName(hole: Pick<HoleEntry, 'score' | 'par'>): string {
   return SCORE_NAMES[getToPar(hole)] ?? `${getToPar(hole)} over`;
 }
 
+export const formatRoutine = (entry: HoleEntry): string =>
+  entry.routineDone ? 'routine done' : 'no routine';
+
+/** Formats as "Score 82, +10", for screen readers. */
+export const formatSpokenScore = ({ score, toPar }: { score: number; toPar: number }): string =>
+  `Score ${score}, ${formatToPar(toPar)}`;
+
 /** States the values that have a default, as in "Hole 6: par, 2 putts, no routine". */
 export function formatHoleRecap(entry: HoleEntry): string {
   const facts = [getScoreName(entry).toLowerCase(), formatCount(entry.putts, 'putt')];
   if (entry.penalties > 0) facts.push(formatCount(entry.penalties, 'penalty', 'penalties'));
-  facts.push(entry.routineDone ? 'routine done' : 'no routine');
+  facts.push(formatRoutine(entry));
   return `Hole ${entry.holeNumber}: ${facts.join(', ')}`;
 }
 
 /** Formats as "18 holes", or "12 of 18" for a partial round. */
 export function formatRoundLength({ entries, holeCount }: Round): string {
   return entries.length < holeCount ? `${entries.length} of ${holeCount}` : `${holeCount} holes`;
-}
-
-export function getRoundTeeBox(round: RoundDetail): TeeBox | undefined {
-  return round.course.teeBoxes.find((teeBox) => teeBox.id === round.teeBoxId);
 }
 
 /** Formats as "White tees", without repeating the word when the tee's name ends with it. */

@@ -5,8 +5,28 @@ const COMBINING_MARKS = /[\u0300-\u036f]|\ufe0f/g;
 const APOSTROPHES = /['`\u00b4\u02bb\u02bc\u2018\u2019]/g;
 const PUNCTUATION = /[!-/:-@[-`{-~\u00a1-\u00bf\u2010-\u205e]/g;
 
+/** Letters that Unicode normalization does not decompose. */
+const LETTER_REPLACEMENTS: Record<string, string> = {
+  ø: 'o',
+  ł: 'l',
+  đ: 'd',
+  ð: 'd',
+  ı: 'i',
+  ß: 'ss',
+  æ: 'ae',
+  œ: 'oe',
+};
+
+/** A full stop between two single letters, as in "t.p.c". */
+const INITIALISM_STOPS = /\b([a-z])\.(?=[a-z]\b)/g;
+
 function foldText(text: string): string {
-  return text.normalize('NFD').replace(COMBINING_MARKS, '').replace(APOSTROPHES, '').toLowerCase();
+  return text
+    .normalize('NFD')
+    .replace(COMBINING_MARKS, '')
+    .replace(APOSTROPHES, '')
+    .toLowerCase()
+    .replace(/[øłđðıßæœ]/g, (letter) => LETTER_REPLACEMENTS[letter]);
 }
 
 /**
@@ -24,7 +44,11 @@ export function createSearchKey(text: string): string {
 export type SearchQuery = { terms: string[]; isLiteral: boolean };
 
 export function parseSearchQuery(query: string): SearchQuery {
-  const terms = foldText(query).replace(PUNCTUATION, ' ').split(/\s+/).filter(Boolean);
+  const terms = foldText(query)
+    .replace(INITIALISM_STOPS, '$1')
+    .replace(PUNCTUATION, ' ')
+    .split(/\s+/)
+    .filter(Boolean);
   return terms.length > 0 ? { terms, isLiteral: false } : { terms: [query.trim()], isLiteral: true };
 }
 

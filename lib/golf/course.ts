@@ -16,7 +16,7 @@ export const yardageSchema = z
   .max(999, YARDAGE_MESSAGE)
   .nullable();
 
-export const teeBoxSchema = z.object({ id: idSchema, name: nameSchema, yardages: z.array(yardageSchema) });
+const teeBoxSchema = z.object({ id: idSchema, name: nameSchema, yardages: z.array(yardageSchema) });
 
 /** Reports each tee box whose name repeats an earlier one, ignoring case. */
 export function checkUniqueTeeNames(teeBoxes: { name: string }[], context: z.RefinementCtx): void {

@@ -31,3 +31,7 @@ test.each([
 ])('the stroke error of %j is %s', (hole, expectedMessage) => {
   expect(findStrokeError(hole)?.message).toBe(expectedMessage);
 });
+
+test('default putts do not change with an unrelated tap after par is corrected', () => {
+  expect(applyHoleChange({ ...createHoleDraft(1, 4), par: 5 }, { routineDone: true }).putts).toBe(2);
+});

@@ -30,7 +30,8 @@ export function createHoleDraft(holeNumber: number, par: number): HoleDraft {
 /** Applies `change`. Until a change sets `putts`, it follows `score`. */
 export function applyHoleChange(draft: HoleDraft, change: HoleChange): HoleDraft {
   const changed = { ...draft, ...change, isPuttsSet: draft.isPuttsSet || change.putts !== undefined };
-  return changed.isPuttsSet ? changed : { ...changed, putts: getDefaultPutts(changed) };
+  const shouldFollowScore = !changed.isPuttsSet && changed.score !== draft.score;
+  return shouldFollowScore ? { ...changed, putts: getDefaultPutts(changed) } : changed;
 }
 
 export function convertEntryToDraft(entry: HoleEntry): HoleDraft {
@@ -44,4 +45,9 @@ export function convertDraftToEntry(draft: HoleDraft): HoleEntry | null {
 
 export function getMissingFields(draft: HoleDraft): (typeof REQUIRED_FIELDS)[number][] {
   return REQUIRED_FIELDS.filter((field) => draft[field] === null);
+}
+
+export function hasOnlyDefaults(draft: HoleDraft): boolean {
+  const defaults = new Map(Object.entries(createHoleDraft(draft.holeNumber, draft.par)));
+  return Object.entries(draft).every(([field, value]) => defaults.get(field) === value);
 }

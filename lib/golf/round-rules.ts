@@ -2,6 +2,12 @@ import type { Course } from './course';
 import { getExcludedHoles, getPlayOrder } from './play-order';
 import { usesBackNine, type NewRound, type Round, type RoundChange, type RoundDetail } from './round';
 
+/** Returns `round`, the result of looking up `roundId`, or throws when there is none. */
+export function requireRound<T extends Round>(round: T | null | undefined, roundId: string): T {
+  if (!round) throw new Error(`roundId ${roundId} does not exist`);
+  return round;
+}
+
 export function assertRoundFitsCourse(round: NewRound, course: Course): void {
   if (!course.teeBoxes.some((teeBox) => teeBox.id === round.teeBoxId)) {
     throw new Error(`teeBoxId ${round.teeBoxId} is not a tee box of course ${course.id}`);

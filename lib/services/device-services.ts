@@ -3,6 +3,7 @@ import { randomUUID } from 'expo-crypto';
 import * as Haptics from 'expo-haptics';
 import { useKeepAwake } from 'expo-keep-awake';
 import { openDatabaseAsync } from 'expo-sqlite';
+import { Platform } from 'react-native';
 
 import { openSqliteRepository } from '@/lib/data/sqlite/open-repository';
 
@@ -12,7 +13,11 @@ import { DeviceDatePicker } from './device-date-picker';
 import { createStoredRoundPointer } from './stored-round-pointer';
 
 const HAPTICS: Record<HapticKind, () => Promise<void>> = {
-  selection: () => Haptics.selectionAsync(),
+  // On Android, selectionAsync runs the motor for 50 ms, which is too heavy for every tap.
+  selection: () =>
+    Platform.OS === 'android'
+      ? Haptics.performAndroidHapticsAsync(Haptics.AndroidHaptics.Virtual_Key)
+      : Haptics.selectionAsync(),
   pulse: () => Haptics.impactAsync(Haptics.ImpactFeedbackStyle.Medium),
   success: () => Haptics.notificationAsync(Haptics.NotificationFeedbackType.Success),
 };

@@ -109,7 +109,7 @@ function computeParAverages(holes: HoleEntry[]): ParAverage[] {
 function compareNines(scoringRounds: Round[]): FrontAndBackNine | null {
   const roundCount = scoringRounds.length;
   if (roundCount === 0) return null;
-  const averageNine = (firstHole: number): ScoringAverage => {
+  const computeNineAverage = (firstHole: number): ScoringAverage => {
     let score = 0;
     let toPar = 0;
     for (const { entries, startHole } of scoringRounds) {
@@ -119,7 +119,7 @@ function compareNines(scoringRounds: Round[]): FrontAndBackNine | null {
     }
     return { meanScore: score / roundCount, meanToPar: toPar / roundCount };
   };
-  return { roundCount, front: averageNine(1), back: averageNine(10) };
+  return { roundCount, front: computeNineAverage(1), back: computeNineAverage(10) };
 }
 
 /** Uses the completed rounds of `courseId`, or of every course when it is null. */

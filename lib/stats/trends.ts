@@ -106,25 +106,30 @@ export function computeTrends(rounds: Round[]): Trends | null {
   const completedRounds = rounds.filter(isCompleted);
   if (completedRounds.length < MIN_TREND_ROUND_COUNT) return null;
 
-  const all = completedRounds.map((round) => ({ round, totals: computeTotals(round.entries) }));
-  const scoring = all.filter(({ round }) => isScoringRound(round));
-  const atLeastNine = all.filter(({ totals }) => totals.loggedHoleCount >= MIN_BEST_MENTAL_HOLE_COUNT);
+  const totaledRounds = completedRounds.map((round) => ({ round, totals: computeTotals(round.entries) }));
+  const scoringRounds = totaledRounds.filter(({ round }) => isScoringRound(round));
+  const bestMentalCandidates = totaledRounds.filter(
+    ({ totals }) => totals.loggedHoleCount >= MIN_BEST_MENTAL_HOLE_COUNT,
+  );
   return {
-    mentalScore: computeMetricSeries(all, computeMentalScore),
-    commitment: computeMetricSeries(all, (totals) => totals.commitmentSum / totals.loggedHoleCount),
-    routinePercent: computeMetricSeries(all, getRoutinePercent),
+    mentalScore: computeMetricSeries(totaledRounds, computeMentalScore),
+    commitment: computeMetricSeries(totaledRounds, (totals) => totals.commitmentSum / totals.loggedHoleCount),
+    routinePercent: computeMetricSeries(totaledRounds, getRoutinePercent),
     composurePercent: computeMetricSeries(
-      all,
+      totaledRounds,
       (totals) => (100 * totals.composedCount) / totals.loggedHoleCount,
     ),
-    girPercent: computeMetricSeries(all, (totals) => (100 * totals.girCount) / totals.loggedHoleCount),
-    toPar: computeMetricSeries(scoring, (totals) => totals.toPar),
-    routineCorrelation: computeRoutineCorrelation(scoring.map(({ totals }) => totals)),
-    firstAndLastFive: compareFirstAndLastFive(scoring),
-    bestMentalRoundId: findBestRoundId(atLeastNine, computeMentalScore),
-    bestScoringRoundId: findBestRoundId(scoring, (totals) => -totals.toPar),
-    routineStreak: computeRoutineStreak(all),
-    roundSegments: computeRoundSegments(scoring),
+    girPercent: computeMetricSeries(
+      totaledRounds,
+      (totals) => (100 * totals.girCount) / totals.loggedHoleCount,
+    ),
+    toPar: computeMetricSeries(scoringRounds, (totals) => totals.toPar),
+    routineCorrelation: computeRoutineCorrelation(scoringRounds.map(({ totals }) => totals)),
+    firstAndLastFive: compareFirstAndLastFive(scoringRounds),
+    bestMentalRoundId: findBestRoundId(bestMentalCandidates, computeMentalScore),
+    bestScoringRoundId: findBestRoundId(scoringRounds, (totals) => -totals.toPar),
+    routineStreak: computeRoutineStreak(totaledRounds),
+    roundSegments: computeRoundSegments(scoringRounds),
     habitRecommendation: computeHabitRecommendation(completedRounds),
   };
 }

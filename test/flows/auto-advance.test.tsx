@@ -3,6 +3,7 @@ import { screen } from '@testing-library/react-native';
 import {
   advanceTime,
   chooseOptions,
+  doubleTapButton,
   fillRequiredFields,
   getHeading,
   pressButtons,
@@ -28,6 +29,14 @@ test('acceptance 4: with auto-advance off, the logger stays until the next arrow
   await advanceTime(5000);
   expect(getHeading('Hole 1')).toBeOnTheScreen();
   await pressButtons('Next: Hole 2');
+  expect(getHeading('Hole 2')).toBeOnTheScreen();
+});
+
+test('a tap on Next that just misses the advance does not skip a hole', async () => {
+  await renderLogger();
+  await fillRequiredFields();
+  await advanceTime(820);
+  await pressButtons('Next: Hole 3');
   expect(getHeading('Hole 2')).toBeOnTheScreen();
 });
 
@@ -105,6 +114,14 @@ test('returning from the summary does not advance again', async () => {
   expect(getHeading('Hole 18')).toBeOnTheScreen();
 });
 
+test('a double tap on the summary’s Edit stays in the logger', async () => {
+  await renderLogger({ loggedHoleCount: 17 });
+  await fillRequiredFields();
+  await advanceTime(800);
+  await doubleTapButton('Edit hole 18');
+  expect(getHeading('Hole 18')).toBeOnTheScreen();
+});
+
 describe('the recap', () => {
   beforeEach(async () => {
     await renderLogger();
@@ -115,6 +132,12 @@ describe('the recap', () => {
   test('states the defaults for a few seconds', async () => {
     expect(screen.getByText('Hole 1: par, 2 putts, no routine')).toBeOnTheScreen();
     await advanceTime(6000);
+    expect(screen.queryByText(/^Hole 1: /)).toBeNull();
+  });
+
+  test('does not return after a stroke error is corrected', async () => {
+    await advanceTime(6000);
+    await pressButtons('Increase putts', 'Increase putts', 'Decrease putts');
     expect(screen.queryByText(/^Hole 1: /)).toBeNull();
   });
 

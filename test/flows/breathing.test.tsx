@@ -93,6 +93,12 @@ test('the menu removes an accidental reset', async () => {
   expect((await readRound()).entries).toMatchObject([{ resetUsed: false }]);
 });
 
+test('removing the reset of an otherwise untouched hole leaves no draft', async () => {
+  const { readRound } = await renderLogger();
+  await pressButtons('Let It Go', 'Skip', 'Hole menu', 'Remove Let It Go');
+  expect((await readRound()).drafts).toEqual([]);
+});
+
 describe('after a frustrated hole', () => {
   const round = { loggedHoleCount: 6, getOverrides: () => ({ emotion: 'frustrated' }) };
 
@@ -102,6 +108,12 @@ describe('after a frustrated hole', () => {
     const { entries, drafts } = await readRound();
     expect(entries.filter((entry) => entry.resetUsed)).toMatchObject([{ holeNumber: 6 }]);
     expect(drafts).toEqual([]);
+  });
+
+  test('the menu removes a reset just recorded on the previous hole', async () => {
+    const { readRound } = await renderLogger(round);
+    await pressButtons('Let It Go · Hole 6', 'Skip', 'Hole menu', 'Remove Let It Go · Hole 6');
+    expect((await readRound()).entries[5].resetUsed).toBe(false);
   });
 
   test('a touched hole records the reset on itself', async () => {

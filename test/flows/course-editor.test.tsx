@@ -1,9 +1,9 @@
-import { fireEvent, screen } from '@testing-library/react-native';
+import { screen } from '@testing-library/react-native';
 
 import { buildRound } from '@/test/support/builders';
 import {
-  advanceTime,
   chooseOptions,
+  doubleTapButton,
   getHeading,
   getOption,
   pressButtons,
@@ -99,10 +99,7 @@ describe('adding a course', () => {
 
   test('a double tap on Save course adds one course', async () => {
     const { repository } = await renderNewCourse();
-    const saveButton = screen.getByLabelText('Save course');
-    fireEvent.press(saveButton);
-    fireEvent.press(saveButton);
-    await advanceTime();
+    await doubleTapButton('Save course');
     expect(await repository.listCourses()).toHaveLength(1);
   });
 });
@@ -130,6 +127,16 @@ describe('bad input', () => {
     await typeText('Tee name', 'white');
     await pressButtons('Save course');
     expect(screen.getByText('Another tee has this name')).toBeOnTheScreen();
+  });
+
+  test('renaming the other tee clears a duplicate-name error', async () => {
+    await renderNewCourse();
+    await pressButtons('Add tee');
+    await typeText('Tee name', 'White');
+    await pressButtons('Save course');
+    await chooseOptions('White');
+    await typeText('Tee name', 'Gold');
+    expect(screen.queryByLabelText(/needs attention/)).toBeNull();
   });
 
   test('the only tee cannot be removed', async () => {

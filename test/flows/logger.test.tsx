@@ -1,4 +1,5 @@
 import { screen } from '@testing-library/react-native';
+import { AccessibilityInfo } from 'react-native';
 
 import { buildCourse, buildEntry } from '@/test/support/builders';
 import {
@@ -166,4 +167,15 @@ test('logging a hole reads no round history, with Trends mounted', async () => {
   const listRounds = jest.spyOn(repository, 'listRounds');
   await fillRequiredFields();
   expect(listRounds).not.toHaveBeenCalled();
+});
+
+test('a screen reader hears each stepped value and the stroke error', async () => {
+  await renderLogger();
+  AccessibilityInfo.announceForAccessibility.mockClear();
+  await pressButtons('Increase putts', 'Increase putts');
+  expect(AccessibilityInfo.announceForAccessibility.mock.calls.flat()).toEqual([
+    'Putts: 3',
+    'Putts: 4',
+    'Putts exceed strokes',
+  ]);
 });

@@ -6,6 +6,7 @@ import { buildCourse, buildRound } from '@/test/support/builders';
 import {
   advanceTime,
   chooseOptions,
+  doubleTapButton,
   fillRequiredFields,
   getCard,
   getHeading,
@@ -109,10 +110,7 @@ describe('Round setup', () => {
     const startRound = jest.spyOn(repository, 'startRound');
     await openAlderSetup();
     await chooseOptions('White');
-    const startButton = screen.getByRole('button', { name: 'Start' });
-    fireEvent.press(startButton);
-    fireEvent.press(startButton);
-    await advanceTime();
+    await doubleTapButton('Start');
     expect(startRound).toHaveBeenCalledTimes(1);
   });
 });

@@ -5,6 +5,7 @@ import { buildRound, buildRounds } from '@/test/support/builders';
 import {
   advanceTime,
   chooseOptions,
+  doubleTapButton,
   fillRequiredFields,
   getCard,
   getHeading,
@@ -93,6 +94,14 @@ describe('deleting', () => {
     await pressButtons('Delete round');
     expect(screen.getByText(SAVE_ERROR_TEXT)).toBeOnTheScreen();
     expect(screen.getByLabelText(ROUND_ROW)).toBeOnTheScreen();
+  });
+
+  test('a double tap acts once', async () => {
+    const { repository } = await renderDetail();
+    const deleteRound = jest.spyOn(repository, 'deleteRound');
+    await pressButtons('Delete');
+    await doubleTapButton('Delete round');
+    expect(deleteRound).toHaveBeenCalledTimes(1);
   });
 
   test('from Round detail returns to the updated list', async () => {

@@ -1,7 +1,13 @@
 import { screen } from '@testing-library/react-native';
 
 import commitmentHistory from '@/test/cases/commitment-difference.history.json';
-import { chooseOptions, getCard, pressButtons, renderLogger } from '@/test/support/render-app';
+import {
+  chooseOptions,
+  doubleTapButton,
+  getCard,
+  pressButtons,
+  renderLogger,
+} from '@/test/support/render-app';
 
 async function renderSummary(roundOverrides) {
   const app = await renderLogger({ loggedHoleCount: 18, ...roundOverrides });
@@ -61,6 +67,13 @@ describe('Finish', () => {
     const { readRound } = await renderSummary();
     await pressButtons('Finish');
     expect((await readRound()).status).toBe('completed');
+  });
+
+  test('a double tap acts once', async () => {
+    const { repository } = await renderSummary();
+    const finishRound = jest.spyOn(repository, 'finishRound');
+    await doubleTapButton('Finish');
+    expect(finishRound).toHaveBeenCalledTimes(1);
   });
 
   test('a partial round says so', async () => {

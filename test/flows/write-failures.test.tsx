@@ -191,3 +191,21 @@ test('a pointer that cannot be read or written does not stop a round', async () 
   await pressButtons('Start round', COURSE_ROW, 'Start', 'Close logger', 'Resume');
   expect(getHeading('Hole 1')).toBeOnTheScreen();
 });
+
+test('closing the logger waits for a slow write, and stays when it fails', async () => {
+  const { repository } = await renderLogger();
+  jest
+    .spyOn(repository, 'saveDraft')
+    .mockImplementation(() => new Promise((_, reject) => setTimeout(reject, 300, new Error('disk full'))));
+  await pressButtons('Increase score', 'Close logger');
+  await advanceTime(300);
+  expect(screen.getByLabelText('Score: 5')).toBeOnTheScreen();
+});
+
+test('cancelling a failed Delete all data removes its Retry', async () => {
+  const { repository } = await renderApp();
+  repository.failWrites();
+  await WRITES.deleteAllData.makeWrite();
+  await pressButtons('Cancel');
+  expect(screen.queryByLabelText('Retry')).toBeNull();
+});

@@ -1,4 +1,4 @@
-import fc from 'fast-check';
+import * as fc from 'fast-check';
 
 import { getCatalogCourseId } from '@/lib/golf/catalog-course';
 import { dateArbitrary, holeFieldsArbitrary } from '@/test/support/arbitraries';

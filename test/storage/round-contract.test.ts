@@ -103,6 +103,13 @@ describe.each(REPOSITORY_FACTORIES)('%s repository', (_name, createRepository) =
       expect((await readRound()).drafts.map((draft) => draft.holeNumber)).toEqual([5, 2]);
     });
 
+    test('a reset in a draft over an entry survives finishing', async () => {
+      await startRound({ loggedHoleCount: 1 });
+      await repository.saveDraft('round-1', buildDraft({ putts: 4, resetUsed: true }));
+      await repository.finishRound('round-1');
+      expect((await readRound()).entries).toMatchObject([{ putts: 2, resetUsed: true }]);
+    });
+
     test('saving an entry removes its draft', async () => {
       await startRound();
       await repository.saveDraft('round-1', buildDraft());

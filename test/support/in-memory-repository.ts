@@ -166,6 +166,8 @@ export function createInMemoryRepository(getNow) {
       const draft = holeDraftSchema.parse(input);
       const round = requireHoleRound(roundId, draft.holeNumber);
       round.drafts = [...omitHole(round.drafts, draft.holeNumber), draft];
+      for (const entry of round.entries)
+        if (entry.holeNumber === draft.holeNumber) entry.resetUsed = draft.resetUsed;
     },
     clearHole(roundId, holeNumber) {
       const round = requireHoleRound(roundId, holeNumber);

@@ -100,6 +100,13 @@ export const pressButtons = (...names) => pressByRole('button', names);
 export const chooseOptions = (...names) => pressByRole('radio', names);
 export const toggleSwitch = (name) => pressByRole('switch', [name]);
 
+/** Both taps arrive before the app renders again. */
+export async function doubleTapButton(name) {
+  const button = screen.getByRole('button', { name });
+  act(() => [1, 2].forEach(() => fireEvent.press(button)));
+  await advanceTime();
+}
+
 export async function openTab(name) {
   fireEvent.press(screen.getByLabelText(name));
   await advanceTime();

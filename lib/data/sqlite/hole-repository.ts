@@ -4,7 +4,7 @@ import type { Round } from '@/lib/golf/round';
 import { assertHoleInRound, assertHoleIsClearable } from '@/lib/golf/round-rules';
 
 import type { SqlConnection } from './database';
-import { encodeEntry, ENTRY_COLUMNS, requireRound } from './round-rows';
+import { encodeEntry, ENTRY_COLUMNS, selectExistingRound } from './round-rows';
 
 const WHERE_HOLE = 'WHERE round_id = ? AND hole_number = ?';
 
@@ -16,7 +16,7 @@ export function createHoleRepository({ database, getTimestamp, runWrite }: SqlCo
     task: (round: Round) => Promise<void>,
   ): Promise<void> {
     return runWrite(async () => {
-      const round = await requireRound(database, roundId);
+      const round = await selectExistingRound(database, roundId);
       assertHoleInRound(round, holeNumber);
       await task(round);
     });
@@ -40,6 +40,11 @@ export function createHoleRepository({ database, getTimestamp, runWrite }: SqlCo
            SELECT ?1, ?2, ?3, coalesce(max(edit_sequence), 0) + 1 FROM hole_drafts WHERE round_id = ?1`,
           [roundId, draft.holeNumber, JSON.stringify(holeDraftSchema.parse(draft))],
         );
+        await database.runAsync(`UPDATE hole_entries SET reset_used = ? ${WHERE_HOLE}`, [
+          Number(draft.resetUsed),
+          roundId,
+          draft.holeNumber,
+        ]);
       }),
 
     clearHole: (roundId, holeNumber) =>

@@ -4,11 +4,12 @@ import {
   assertRoundAcceptsChange,
   assertRoundFitsCourse,
   assertRoundIsFinishable,
+  requireRound,
 } from '@/lib/golf/round-rules';
 
 import { selectCourse, upsertCourse } from './course-rows';
 import type { SqlConnection } from './database';
-import { requireRound, selectRoundDetail, selectRounds } from './round-rows';
+import { selectExistingRound, selectRoundDetail, selectRounds } from './round-rows';
 
 export function createRoundRepository(connection: SqlConnection): RoundRepository {
   const { database, getTimestamp, runRead, runWrite } = connection;
@@ -58,8 +59,7 @@ export function createRoundRepository(connection: SqlConnection): RoundRepositor
     updateRound: (roundId, input) =>
       runWrite(async () => {
         const change = roundChangeSchema.parse(input);
-        const round = await selectRoundDetail(database, roundId);
-        if (!round) throw new Error(`roundId ${roundId} does not exist`);
+        const round = requireRound(await selectRoundDetail(database, roundId), roundId);
         assertRoundAcceptsChange(round, change);
         await database.runAsync('UPDATE rounds SET tee_box_id = ?, date = ?, hole_count = ? WHERE id = ?', [
           change.teeBoxId,
@@ -71,7 +71,7 @@ export function createRoundRepository(connection: SqlConnection): RoundRepositor
 
     finishRound: (roundId) =>
       runWrite(async () => {
-        assertRoundIsFinishable(await requireRound(database, roundId));
+        assertRoundIsFinishable(await selectExistingRound(database, roundId));
         await database.runAsync('DELETE FROM hole_drafts WHERE round_id = ?', [roundId]);
         await database.runAsync(
           `UPDATE rounds SET status = 'completed', completed_at = coalesce(completed_at, ?) WHERE id = ?`,

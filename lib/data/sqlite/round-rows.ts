@@ -1,6 +1,7 @@
 import type { HoleDraft, HoleEntry } from '@/lib/golf/hole';
 import { sortByPlayOrder } from '@/lib/golf/play-order';
 import { sortRounds, type Round, type RoundDetail } from '@/lib/golf/round';
+import { requireRound } from '@/lib/golf/round-rules';
 
 import { selectStoredCourse } from './course-rows';
 import { selectJsonArray, type SqlDatabase, type SqlValue } from './database';
@@ -96,8 +97,7 @@ export async function selectRoundDetail(database: SqlDatabase, roundId: string):
   return { ...round, course, drafts };
 }
 
-export async function requireRound(database: SqlDatabase, roundId: string): Promise<Round> {
+export async function selectExistingRound(database: SqlDatabase, roundId: string): Promise<Round> {
   const [round] = await selectRounds(database, 'WHERE id = ?', [roundId]);
-  if (!round) throw new Error(`roundId ${roundId} does not exist`);
-  return round;
+  return requireRound(round, roundId);
 }
