@@ -6,6 +6,13 @@ const moduleNameMapper = { '^@/(.*)$': '<rootDir>/$1' };
 function createPhoneProject(platform) {
   const { watchPlugins: _watchPlugins, ...preset } = require(`jest-expo/${platform}/jest-preset`);
   const [packagePattern, ...otherPatterns] = preset.transformIgnorePatterns;
+  const babel = preset.transform['\\.[jt]sx?$'];
+  const [babelJest, babelOptions] = babel;
+  // The app's source is tested as it ships, compiled by React Compiler.
+  const compilingBabel = [
+    babelJest,
+    { ...babelOptions, caller: { ...babelOptions.caller, supportsReactCompiler: true } },
+  ];
   return {
     ...preset,
     displayName: platform,
@@ -19,7 +26,11 @@ function createPhoneProject(platform) {
       '<rootDir>/test/support/mock-native-modules.js',
     ],
     setupFilesAfterEnv: ['<rootDir>/test/support/phone-setup.js'],
-    transform: { ...preset.transform, '\\.mjs$': preset.transform['\\.[jt]sx?$'] },
+    transform: {
+      '^(?!.*/node_modules/|.*\\.test\\.).*\\.tsx?$': compilingBabel,
+      ...preset.transform,
+      '\\.mjs$': babel,
+    },
     transformIgnorePatterns: [
       packagePattern.replace('(?!(', `(?!(${UNTRANSPILED_PACKAGES}|`),
       ...otherPatterns,

@@ -1,5 +1,6 @@
 html {
   height: 100%;
+  overflow: hidden;
   display: flex;
   align-items: center;
   justify-content: center;

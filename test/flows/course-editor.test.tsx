@@ -114,6 +114,14 @@ describe('bad input', () => {
     expect(await repository.listCourses()).toEqual([]);
   });
 
+  test('correcting the last error removes every message', async () => {
+    await renderNewCourse();
+    await typeText('Hole 3 yards', '38x');
+    await pressButtons('Save course');
+    await typeText('Hole 3 yards', '380');
+    expect(screen.queryAllByRole('alert')).toEqual([]);
+  });
+
   test('an error on another tee selects that tee', async () => {
     await renderNewCourse();
     await typeText('Hole 3 yards', '38.5');
