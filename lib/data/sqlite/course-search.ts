@@ -30,20 +30,21 @@ function selectMatches(
   const [name, city] = isLiteral ? ['name', 'city'] : ['name_key', 'city_key'];
   const requireEveryTerm = (createCondition: (parameter: string) => string): string =>
     terms.map((_, index) => `(${createCondition(`?${index + 3}`)})`).join(' AND ');
+  const isNameMatch = requireEveryTerm((term) => `instr(${name}, ${term})`);
+  const isAnyMatch = requireEveryTerm((term) => `instr(${name}, ${term}) OR instr(${city}, ${term})`);
+  const nameRank = `CASE WHEN instr(${name}, ?3) = 1 THEN iif(instr(${name}, ?1) = 1, 0, 1)
+                         WHEN instr(${name}, ' ' || ?3) THEN 1 ELSE 2 END`;
+  const selectRanked = (rank: string, match: string): string => `SELECT * FROM (
+    SELECT id, name, city, hole_count, name_key, ${isFeatured} AS featured, ${rank} AS rank
+    FROM ${table} WHERE ${match} AND ${condition} ORDER BY rank, featured DESC, name_key, id LIMIT ?2)`;
 
+  // SQLite skips the scan for city matches when the name matches reach the limit.
   return selectJsonArray(
     database,
     `SELECT json_group_array(json_object('id', id, 'name', name, 'city', city, 'holeCount', hole_count)
                              ORDER BY rank, featured DESC, name_key, id) AS json
-     FROM (
-       SELECT id, name, city, hole_count, name_key, ${isFeatured} AS featured,
-         CASE WHEN NOT (${requireEveryTerm((term) => `instr(${name}, ${term})`)}) THEN 3
-              WHEN instr(${name}, ?1) = 1 THEN 0
-              WHEN instr(${name}, ' ' || ?3) OR instr(${name}, ?3) = 1 THEN 1
-              ELSE 2 END AS rank
-       FROM ${table}
-       WHERE ${requireEveryTerm((term) => `instr(${name}, ${term}) OR instr(${city}, ${term})`)} AND ${condition}
-       ORDER BY rank, featured DESC, name_key, id LIMIT ?2)`,
+     FROM (${selectRanked(nameRank, isNameMatch)}
+           UNION ALL ${selectRanked('3', `${isAnyMatch} AND NOT (${isNameMatch})`)} LIMIT ?2)`,
     [terms.join(' '), limit, ...terms],
   );
 }
