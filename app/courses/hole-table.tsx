@@ -1,5 +1,5 @@
 import { sum } from 'd3-array';
-import type { ReactElement } from 'react';
+import { Fragment, type ReactElement } from 'react';
 import { useController, useWatch } from 'react-hook-form';
 import { StyleSheet, View } from 'react-native';
 
@@ -29,7 +29,7 @@ function TotalsRow({ control, teeBoxIndex }: HoleTableProps): ReactElement {
   // sum skips the null of a blank yardage and the NaN of an invalid one.
   const totalYardage = sum(teeBox?.yardages.slice(0, holeCount) ?? [], parseYardage);
   return (
-    <Row align="flex-end">
+    <Row align="flex-end" style={styles.totals}>
       <AppText variant="caption" maxScale={1} style={styles.holeColumn}>
         Hole
       </AppText>
@@ -87,21 +87,24 @@ function HoleRow({ control, teeBoxIndex, holeIndex }: HoleTableProps & { holeInd
   );
 }
 
-/** The par of each hole and its yardage from the selected tee box, under their running totals. */
+/** The par of each hole and its yardage from the selected tee box. The course's totals head each nine. */
 export function HoleTable({ control, teeBoxIndex }: HoleTableProps): ReactElement {
   const [holeCount, teeBoxId] = useWatch({ control, name: ['holeCount', `teeBoxes.${teeBoxIndex}.id`] });
   return (
     <View key={`${teeBoxIndex}:${teeBoxId}`} style={styles.table}>
-      <TotalsRow control={control} teeBoxIndex={teeBoxIndex} />
       {Array.from({ length: holeCount }, (_, holeIndex) => (
-        <HoleRow key={holeIndex} control={control} teeBoxIndex={teeBoxIndex} holeIndex={holeIndex} />
+        <Fragment key={holeIndex}>
+          {holeIndex % 9 === 0 && <TotalsRow control={control} teeBoxIndex={teeBoxIndex} />}
+          <HoleRow control={control} teeBoxIndex={teeBoxIndex} holeIndex={holeIndex} />
+        </Fragment>
       ))}
     </View>
   );
 }
 
 const styles = StyleSheet.create({
-  table: { gap: SPACING.sm - 2, marginTop: SPACING.xs },
+  table: { gap: SPACING.sm - 2 },
+  totals: { marginTop: SPACING.sm },
   row: { gap: SPACING.xs },
   holeColumn: { width: 38 },
   yardageColumn: { width: 108 },

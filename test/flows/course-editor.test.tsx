@@ -63,6 +63,12 @@ describe('adding a course', () => {
     expect(screen.getByText('1,010 yd')).toBeOnTheScreen();
   });
 
+  test('repeats the totals above the back nine', async () => {
+    await renderNewCourse();
+    await chooseOptions('Hole 18 par: 5');
+    expect(screen.getAllByText('Par · 73')).toHaveLength(2);
+  });
+
   test('each tee keeps its own yardages', async () => {
     const { readCourse } = await renderNewCourse();
     await typeText('Hole 1 yards', ' 385 ');
