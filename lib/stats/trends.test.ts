@@ -62,5 +62,6 @@ test('a habit is rarely recommended when scores are unrelated to habits', () => 
     }));
     return computeHabitRecommendation(rounds).habit;
   });
+  // The design rate is 5%; 0.08 adds two standard errors for a sample of 200.
   expect(recommendations.filter(Boolean).length / 200).toBeLessThan(0.08);
 });
